@@ -1,0 +1,25 @@
+import { hasChecked, type Standing } from './attendance';
+import { isSchoolDay, nextSchoolDay } from './calendar';
+import type { IsoDate } from './dates';
+import { instantAt } from './schoolTime';
+
+export const REMINDER_HOUR = 16;
+const MOST_PLANNED = 30;
+
+export interface Reminder {
+  date: IsoDate;
+  at: Date;
+}
+
+/** One reminder for each coming school day that has no check. */
+export function planReminders(standing: Standing, now: Date, timeZone: string): Reminder[] {
+  const { calendar, attendance, today } = standing;
+  const reminders: Reminder[] = [];
+  let date = isSchoolDay(calendar, today) ? today : nextSchoolDay(calendar, today);
+  while (reminders.length < MOST_PLANNED) {
+    const at = instantAt(date, REMINDER_HOUR, timeZone);
+    if (at > now && !hasChecked(attendance, date)) reminders.push({ date, at });
+    date = nextSchoolDay(calendar, date);
+  }
+  return reminders;
+}
