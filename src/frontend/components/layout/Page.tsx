@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { gap } from '@/frontend/theme';
+import { PageFrame, type PageFrameProps } from './PageFrame';
+import { useBodyPadding } from './pageSpace';
+import { useScrollBody } from './useScrollBody';
+
+interface ScrollBodyProps {
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+export type PageProps = PageFrameProps & ScrollBodyProps;
+
+export function ScrollBody({ onRefresh, scrollRef, children }: ScrollBodyProps): ReactElement {
+  const scrolling = useScrollBody(onRefresh);
+  const padding = useBodyPadding();
+  return (
+    <ScrollView {...scrolling} ref={scrollRef} contentContainerStyle={[styles.content, padding]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A page whose children scroll, 16 apart. */
+export function Page({ onRefresh, scrollRef, children, ...page }: PageProps): ReactElement {
+  return (
+    <PageFrame {...page}>
+      <ScrollBody onRefresh={onRefresh} scrollRef={scrollRef}>
+        {children}
+      </ScrollBody>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: gap.md },
+});

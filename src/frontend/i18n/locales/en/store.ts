@@ -1,0 +1,4 @@
+import type { Translated } from '../../Translated';
+import type { store as korean } from '../ko/store';
+
+export const store: Translated<typeof korean> = {};
