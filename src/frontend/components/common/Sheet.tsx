@@ -60,6 +60,8 @@ function OpenSheet({ title, onClose, dirty, children }: Omit<SheetProps, 'open'>
               enablePanDownToClose={!dirty}
               enableContentPanningGesture={false}
               enableOverDrag={false}
+              // Otherwise its frame clips, and a browser scrolls that frame to reach the focus.
+              detached
               topInset={insets.top + gap.lg}
               onClose={onClose}
               style={styles.sheet}

@@ -44,7 +44,7 @@ export const errors: Translated<typeof korean> = {
     notWholeNumber: 'Use a whole number.',
     notSchoolCode: 'A school code has 6 digits.',
     notResetCode: 'A reset code has 8 digits.',
-    notTimeZone: 'Choose a time zone from the list.',
+    notTimeZone: 'Use a time zone name such as Asia/Seoul.',
     badCharacters: 'This has a character we can’t save.',
     endsBeforeStart: 'The last day is before the first day.',
     malformed: 'Please check what you entered.',

@@ -42,7 +42,7 @@ export const errors = {
     notWholeNumber: '숫자만 써 주세요.',
     notSchoolCode: '학교 코드는 숫자 6개예요.',
     notResetCode: '재설정 코드는 숫자 8개예요.',
-    notTimeZone: '목록에서 시간대를 골라 주세요.',
+    notTimeZone: 'Asia/Seoul처럼 시간대 이름을 써 주세요.',
     badCharacters: '쓸 수 없는 글자가 들어 있어요.',
     endsBeforeStart: '끝나는 날이 시작하는 날보다 빨라요.',
     malformed: '바르게 썼는지 확인해 주세요.',
