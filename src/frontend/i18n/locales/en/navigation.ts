@@ -1,4 +1,47 @@
 import type { Translated } from '../../Translated';
 import type { navigation as korean } from '../ko/navigation';
 
-export const navigation: Translated<typeof korean> = {};
+export const navigation: Translated<typeof korean> = {
+  tab: {
+    Home: 'Home',
+    Growth: 'Growth',
+    Students: 'Students',
+    Rankings: 'Rankings',
+    Store: 'Store',
+  },
+  title: {
+    Welcome: 'Welcome',
+    Account: 'Sign in',
+    ForgotPassword: 'Forgot password',
+    JoinSchool: 'Join school',
+    RegisterSchool: 'Register new school',
+    Waiting: 'Waiting for approval',
+    PickClass: 'Pick your class',
+    Settings: 'Settings',
+    Privacy: 'What the app collects',
+    Tabs: 'Home',
+    Home: 'Home',
+    Growth: 'My Growth',
+    Students: 'Students',
+    Rankings: 'Rankings',
+    Store: 'Store',
+    Inbox: 'Inbox',
+    Calendar: 'Calendar',
+    Check: 'Today’s check',
+    Points: 'Points history',
+    StudentDetail: 'Student',
+    Praise: 'Praise',
+    Notice: 'Notice',
+    SchoolCode: 'School code',
+    Staff: 'Staff',
+    Rules: 'Rules',
+    SchoolYear: 'New school year',
+  },
+  menu: 'Menu',
+  signOut: 'Sign out',
+  demo: 'This is a demo. Nothing you do here is kept.',
+  crash: {
+    title: 'This screen didn’t open',
+    detail: 'Your points and checks are safe. Please try again.',
+  },
+};

@@ -1,0 +1,27 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GrowthScreen } from '@/frontend/screens/growth/GrowthScreen';
+import { HomeScreen } from '@/frontend/screens/home/HomeScreen';
+import { RankingsScreen } from '@/frontend/screens/rankings/RankingsScreen';
+import { StoreScreen } from '@/frontend/screens/store/StoreScreen';
+import { useGo } from './routes';
+import { RouteDock, Tab, TabHost } from './TabHost';
+
+export function StudentTabs(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const center = {
+    icon: ListChecks,
+    label: t('navigation.title.Check'),
+    onPress: () => go.navigate('Check'),
+  };
+  return (
+    <TabHost dock={(bar) => <RouteDock bar={bar} center={center} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Growth" component={GrowthScreen} />
+      <Tab.Screen name="Rankings" component={RankingsScreen} />
+      <Tab.Screen name="Store" component={StoreScreen} />
+    </TabHost>
+  );
+}

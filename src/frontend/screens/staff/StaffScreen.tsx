@@ -1,0 +1,1 @@
+export const StaffScreen = (): null => null;
