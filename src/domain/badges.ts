@@ -1,4 +1,4 @@
-import { meanScore, type RuleValue, type Tally } from './rules';
+import { meanScore, type RuleValue } from './rules';
 
 export const BADGE_TYPES = ['streak7', 'streak30', 'perfect10', 'catM', 'catR', 'catS'] as const;
 export type BadgeType = (typeof BADGE_TYPES)[number];
@@ -6,7 +6,7 @@ export type BadgeType = (typeof BADGE_TYPES)[number];
 export const PERFECT_CHECKS = 10;
 export const CATEGORY_CHECKS = 20;
 const CATEGORY_SCORE = 90;
-// Far below the gap between two possible means, and above floating-point error.
+// A mean of exactly 90 can come out a hair below it in floating point.
 const ROUNDING_SLACK = 1e-9;
 
 export const categoryBadge = (value: RuleValue): BadgeType => `cat${value}`;
@@ -16,8 +16,8 @@ export function streakBadges(longestStreak: number): BadgeType[] {
   return longestStreak >= 7 ? ['streak7'] : [];
 }
 
-/** `latest` is the category's tally in the checks that asked it, newest first. */
-export function earnsCategoryBadge(latest: Tally[]): boolean {
+/** `latest` is the category's score in the checks that asked it, newest first. */
+export function earnsCategoryBadge(latest: number[]): boolean {
   if (latest.length < CATEGORY_CHECKS) return false;
   return (meanScore(latest.slice(0, CATEGORY_CHECKS)) ?? 0) >= CATEGORY_SCORE - ROUNDING_SLACK;
 }

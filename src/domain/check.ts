@@ -27,7 +27,7 @@ export interface CheckAttempt {
   rules: AskedRule[];
   isCurrentSet: boolean;
   schoolHasRules: boolean;
-  /** When the school's own entry for the check's date was made, if it has one. */
+  /** When the school closed the check's date, if it would otherwise be a school day. */
   closureEnteredOn?: IsoDate;
 }
 

@@ -38,23 +38,28 @@ export const tallyOf = (rules: AskedRule[], answers: Answers): Tally => ({
   asked: rules.length,
 });
 
-export const tallyByValue = (rules: AskedRule[], answers: Answers): Record<RuleValue, Tally> =>
-  perValue((value) =>
-    tallyOf(
-      rules.filter((rule) => rule.value === value),
-      answers,
-    ),
-  );
-
 export const exactScore = ({ kept, asked }: Tally): number => (kept * 100) / asked;
 
 /** Rounded half up, as it is shown. */
 export const shownScore = (tally: Tally): number => Math.round(exactScore(tally));
 
-/** The mean score of the tallies that asked anything, or null if none did. */
-export function meanScore(tallies: Tally[]): number | null {
-  const scores = tallies.filter(({ asked }) => asked > 0).map(exactScore);
-  return scores.length === 0 ? null : scores.reduce((sum, score) => sum + score) / scores.length;
+/** Each value's exact score in one check; null where none of its rules was asked. */
+export const scoresByValue = (
+  rules: AskedRule[],
+  answers: Answers,
+): Record<RuleValue, number | null> =>
+  perValue((value) => {
+    const tally = tallyOf(
+      rules.filter((rule) => rule.value === value),
+      answers,
+    );
+    return tally.asked === 0 ? null : exactScore(tally);
+  });
+
+/** The mean of the scores that are there, or null if none is. */
+export function meanScore(scores: (number | null)[]): number | null {
+  const given = scores.filter((score) => score !== null);
+  return given.length === 0 ? null : given.reduce((sum, score) => sum + score) / given.length;
 }
 
 /** The answers that still apply after a rule change: same rule, same wording. */

@@ -1,0 +1,46 @@
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { LIMITS } from '@/contract/limits';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { serveApi } from './api';
+import { sendFailure } from './failures';
+import { guardRoutes } from './guard';
+import { serveWebApp } from './web';
+
+export interface ServerOptions extends Omit<Services, 'log'> {
+  /** The folder of the web build. Without it only the API is served. */
+  webDir?: string;
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string | false;
+  logger?: FastifyServerOptions['logger'];
+}
+
+export interface Server {
+  app: FastifyInstance;
+  services: Services;
+}
+
+export async function buildServer({
+  webDir,
+  trustProxy = 'loopback',
+  logger = false,
+  ...rest
+}: ServerOptions): Promise<Server> {
+  const app = Fastify({
+    logger,
+    // Request lines hold addresses, ids and searched nicknames.
+    disableRequestLogging: true,
+    trustProxy,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30_000,
+    frameworkErrors: sendFailure,
+  });
+  const services: Services = { ...rest, log: app.log };
+
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) => sendFailure(new Refusal('not_found'), request, reply));
+  guardRoutes(app, services);
+  await app.register((api) => serveApi(api, services));
+  if (webDir) await app.register((web) => serveWebApp(web, webDir));
+  return { app, services };
+}
