@@ -28,12 +28,12 @@ export function draftReducer(draft: CheckDraft, event: DraftEvent): CheckDraft {
   }
 }
 
-const keyOf = (userId: string): string => `draft.${userId}`;
+export const draftKey = (userId: string): string => `draft.${userId}`;
 
 export const loadDraft = (userId: string): CheckDraft =>
-  readStored<CheckDraft>(keyOf(userId)) ?? EMPTY_DRAFT;
+  readStored<CheckDraft>(draftKey(userId)) ?? EMPTY_DRAFT;
 
 export const saveDraft = (userId: string, draft: CheckDraft): void =>
-  writeStored(keyOf(userId), draft);
+  writeStored(draftKey(userId), draft);
 
-export const discardDraft = (userId: string): void => deviceShelf.remove(keyOf(userId));
+export const discardDraft = (userId: string): void => deviceShelf.remove(draftKey(userId));

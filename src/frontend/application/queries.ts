@@ -20,6 +20,30 @@ export const callQuery = <Name extends CallName>(
   queryFn: async () => answerOf(await request(name, input)),
 });
 
+export type PagedCallName = {
+  [Name in CallName]: CallAnswer<Name> extends { items: unknown[] } ? Name : never;
+}[CallName];
+
+interface PagedQuery<Page> {
+  queryKey: QueryKey;
+  queryFn: (context: { pageParam: string | null }) => Promise<Page>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: Page) => string | undefined;
+}
+
+export const pagedQuery = <Name extends PagedCallName>(
+  name: Name,
+  input: InputOf<Name>,
+): PagedQuery<CallAnswer<Name>> => ({
+  queryKey: [name, input, 'pages'],
+  queryFn: async ({ pageParam }) => {
+    const query = { ...(input as { query?: object }).query, cursor: pageParam ?? undefined };
+    return answerOf(await request(name, { ...input, query }));
+  },
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+});
+
 type Inputless = 'me' | 'today';
 
 export const cached = <Name extends Inputless>(name: Name): CallAnswer<Name> | undefined =>

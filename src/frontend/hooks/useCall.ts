@@ -1,9 +1,9 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { CallAnswer, CallName } from '@/contract';
-import { callQuery } from '@/frontend/application/queries';
-import { request, type InputOf } from '@/frontend/services/api';
-import { answerOf, failureOf, type CallFailure } from '@/frontend/services/failure';
+import { callQuery, pagedQuery, type PagedCallName } from '@/frontend/application/queries';
+import type { InputOf } from '@/frontend/services/api';
+import { failureOf, type CallFailure } from '@/frontend/services/failure';
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -37,10 +37,6 @@ export function useCall<Name extends CallName>(
   return { data, failure: failureOf(error), fetching: isFetching, refresh: () => refetch() };
 }
 
-export type PagedCallName = {
-  [Name in CallName]: CallAnswer<Name> extends { items: unknown[] } ? Name : never;
-}[CallName];
-
 export type ItemOf<Name extends PagedCallName> = CallAnswer<Name>['items'][number];
 
 /** `data` is the first page, for what the answer holds beside its items. */
@@ -57,13 +53,7 @@ export function usePagedCall<Name extends PagedCallName>(
   { enabled, keepPrevious, everyMs }: ReadOptions = {},
 ): PagedRead<ItemOf<Name>, CallAnswer<Name>> {
   const paged = useInfiniteQuery({
-    queryKey: [name, input, 'pages'],
-    queryFn: async ({ pageParam }): Promise<CallAnswer<Name>> => {
-      const query = { ...(input as { query?: object }).query, cursor: pageParam ?? undefined };
-      return answerOf(await request(name, { ...input, query }));
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.next,
+    ...pagedQuery(name, input),
     enabled,
     refetchInterval: everyMs,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeepFresh } from '@/frontend/application/KeepFresh';
 import { signOut } from '@/frontend/application/signOut';
 import { stageOf } from '@/frontend/application/stage';
 import { stayCurrent } from '@/frontend/application/stayCurrent';
@@ -37,6 +38,7 @@ export function SignedIn(): ReactElement {
     <GestureHandlerRootView style={styles.fill}>
       <MeContext value={me.data}>
         <SignedInRoutes />
+        <KeepFresh />
         {canNotify && stageOf(me.data) === 'student' && <StudentNotifications />}
       </MeContext>
     </GestureHandlerRootView>

@@ -1,1 +1,23 @@
-export const check = {} as const;
+export const check = {
+  honest: 'X를 골라도 포인트는 똑같아요. 솔직하게 답해요.',
+  kept: '지켰어요',
+  notKept: '못 지켰어요',
+  progress: '{{total}}개 중 {{answered}}개 답했어요',
+  left_other: '{{count}}개 남았어요',
+  jump: '안 한 곳으로 가기',
+  submit: '다 했어요',
+  rulesChanged: '규칙이 방금 바뀌었어요. 그대로인 규칙의 답은 남겨 두었어요.',
+  toHome: '홈으로',
+  result: {
+    title: '체크 완료!',
+    saved: '이 기기에 저장했어요',
+    score: '오늘 점수',
+    tally: '규칙 {{asked}}개 중 {{kept}}개를 지켰어요.',
+    perfect: '모든 규칙을 지켰어요!',
+    honest: '솔직하게 답해 줘서 고마워요.',
+    bonus: '주간 보너스 {{bonus}}',
+    bonusDetail: '이번 주 학교 가는 날에 모두 체크했어요!',
+    badge: '새 배지: {{name}}',
+    answers: '낸 답은 바꿀 수 없어요.',
+  },
+} as const;

@@ -1,1 +1,51 @@
-export const home = {} as const;
+export const home = {
+  open: {
+    title: '오늘 어땠나요?',
+    detail_other: '안녕하세요, {{nickname}} 님! 규칙 {{count}}개를 돌아보면 {{points}}를 받아요.',
+    action: '지금 체크하기',
+  },
+  done: { title: '오늘 체크 끝!', detail: '{{nickname}} 님, 잘했어요.', action: '내 답 보기' },
+  closed: {
+    weekend: '주말에는 체크도 쉬어요.',
+    publicHoliday: '공휴일이라 체크를 쉬어요.',
+    vacation: '방학이라 체크를 쉬어요.',
+    closure: '학교가 쉬는 날이라 체크도 쉬어요.',
+    noRules: '선생님이 규칙을 만들면 체크할 수 있어요.',
+  },
+  next: '다음 학교 가는 날: {{date}}',
+  offline: '그래도 체크할 수 있어요. 연결되면 알아서 보낼게요.',
+  streak: '연속 체크',
+  week: {
+    title: '이번 주',
+    day: {
+      checked: '했어요',
+      today: '오늘',
+      upcoming: '곧',
+      missed: '안 함',
+      closed: '쉬는 날',
+      notJoined: '가입 전',
+    },
+    withinReach_other: '{{count}}일만 더 하면 {{bonus}}!',
+    paid: '이번 주 보너스 {{bonus}}를 받았어요!',
+    due: '이번 주를 다 채웠어요! 곧 {{bonus}}가 와요.',
+    missed: '괜찮아요. {{bonus}} 도전은 월요일에 다시 시작해요.',
+    noDays: '이번 주에는 체크하는 날이 없어요.',
+  },
+  waiting: {
+    title: '{{points}}가 기다리고 있어요',
+    detail: '{{date}} 밤 11시 59분까지 인터넷에 연결하고 앱을 열어 주세요.',
+    overdue: '인터넷에 연결되면 받을 수 있는지 알려 줄게요.',
+  },
+  refused: {
+    title: '{{date}} 체크가 저장되지 않았어요',
+    late: '너무 늦게 도착했어요. 체크는 다음 날 밤까지 보내야 해요.',
+    closed: '그날은 체크를 쉬는 날이었어요.',
+    already_checked: '그날은 이미 체크했어요. 먼저 한 체크와 포인트는 그대로 있어요.',
+    other: '학교에서 이 체크를 받을 수 없었어요. 선생님께 말해 주세요.',
+  },
+  lateBonus: {
+    title: '주간 보너스 {{bonus}}가 도착했어요!',
+    detail: '{{mondays}}부터 한 주 동안 빠짐없이 체크했어요.',
+  },
+  latest: { title: '최근 소식', notice: '공지', praise: '칭찬을 받았어요', unread: '새 소식' },
+} as const;
