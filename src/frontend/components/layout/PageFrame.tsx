@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { frame, gap, palette } from '@/frontend/theme';
 import { Frost } from './Frost';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
-import { CoveredFoot, useSidePadding } from './pageSpace';
+import { ColumnWidth, CoveredFoot, useSidePadding } from './pageSpace';
 
 export interface PageFrameProps extends PageHeaderProps {
   /** Set on the screens that the tab bar floats over. */
   tabbed?: boolean;
+  /** Lets the content use the whole window, as when it is projected. */
+  fullWidth?: boolean;
   /** Stays under the header while the body scrolls. */
   pinned?: ReactNode;
   /** Stays at the foot, above the keyboard. */
@@ -19,21 +21,25 @@ export interface PageFrameProps extends PageHeaderProps {
 /** A page whose body does its own scrolling, padded by `useBodyPadding`. */
 export function PageFrame({
   tabbed,
+  fullWidth,
   pinned,
   footer,
   children,
   ...header
 }: PageFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const side = useSidePadding();
+  const width = fullWidth ? Infinity : frame.column;
+  const side = useSidePadding(width);
   const covered = insets.bottom + (tabbed ? frame.dock : 0);
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
-      <PageHeader {...header} />
-      {!!pinned && <View style={[styles.pinned, { paddingHorizontal: side }]}>{pinned}</View>}
-      <CoveredFoot value={footer ? 0 : covered}>
-        <View style={styles.body}>{children}</View>
-      </CoveredFoot>
+      <ColumnWidth value={width}>
+        <PageHeader {...header} />
+        {!!pinned && <View style={[styles.pinned, { paddingHorizontal: side }]}>{pinned}</View>}
+        <CoveredFoot value={footer ? 0 : covered}>
+          <View style={styles.body}>{children}</View>
+        </CoveredFoot>
+      </ColumnWidth>
       {!!footer && (
         <View
           style={[styles.footer, { paddingHorizontal: side, paddingBottom: covered + gap.row }]}

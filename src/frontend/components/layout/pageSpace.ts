@@ -6,12 +6,19 @@ import { frame, gap } from '@/frontend/theme';
 /** How much of a page's foot is covered by the tab bar or the home indicator. */
 export const CoveredFoot = createContext(0);
 
-/** The padding that centres a column of at most `width` and keeps it clear of notches. */
-export function useSidePadding(width: number = frame.column): number {
+/** The widest that the page's content may be. */
+export const ColumnWidth = createContext<number>(frame.column);
+
+/** The padding that centres the page's column and keeps it clear of notches. */
+export function useSidePadding(ownWidth?: number): number {
+  const pageWidth = useContext(ColumnWidth);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const least = window.width < frame.narrow ? gap.md : gap.lg;
-  return Math.max(least + Math.max(insets.left, insets.right), (window.width - width) / 2);
+  return Math.max(
+    least + Math.max(insets.left, insets.right),
+    (window.width - (ownWidth ?? pageWidth)) / 2,
+  );
 }
 
 /** The content padding for any scrolling body placed inside a `PageFrame`. */

@@ -3,8 +3,7 @@ import type { auth as korean } from '../ko/auth';
 
 export const auth: Translated<typeof korean> = {
   tagline: 'One minute a day: mark O or X,\nand collect points',
-  startStudent: 'Start as student',
-  startTeacher: 'Start as teacher',
+  startAs: { student: 'Start as student', teacher: 'Start as teacher' },
   haveAccount: 'I already have an account',
   signUp: 'Sign up',
   signIn: 'Sign in',

@@ -32,6 +32,7 @@ export const errors: Translated<typeof korean> = {
     internal: 'Something went wrong on the server. Please try again.',
     unavailable: 'The server isn’t answering just now. Try again in a moment.',
   },
+  notChosen: 'Please choose one.',
   problem: {
     required: 'Please fill this in.',
     tooShort: 'Use at least {{limit}} characters.',

@@ -46,7 +46,7 @@ export const join: Translated<typeof korean> = {
   },
   pickClass: {
     title: 'Pick your class',
-    detail: 'Welcome to grade {{grade}}! Your points and badges are still here.',
+    detail: 'Welcome to {{grade}}! Your points and badges are still here.',
     submit: 'Start in this class',
   },
 };

@@ -16,15 +16,12 @@ export const settings: Translated<typeof korean> = {
   notifications: {
     title: 'Notifications',
     student: 'The 4 pm reminder and new messages',
-    staff: 'New notices',
-    denied: 'Allow notifications in your device’s settings to get them.',
     web: 'Notifications arrive in the phone app.',
   },
   password: {
     title: 'Change password',
     current: 'Current password',
     detail: 'Your other devices will be signed out.',
-    wrong: 'That password is wrong.',
     changed: 'Password changed',
   },
   privacy: 'What the app collects',

@@ -1,7 +1,6 @@
 export const auth = {
   tagline: '하루 1분, O와 X로 나를 돌아보고\n포인트를 모아요',
-  startStudent: '학생으로 시작하기',
-  startTeacher: '선생님으로 시작하기',
+  startAs: { student: '학생으로 시작하기', teacher: '선생님으로 시작하기' },
   haveAccount: '이미 계정이 있어요',
   signUp: '회원가입',
   signIn: '로그인',

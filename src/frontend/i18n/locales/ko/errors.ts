@@ -30,6 +30,7 @@ export const errors = {
     internal: '서버에 문제가 생겼어요. 다시 해 보세요.',
     unavailable: '지금은 서버가 대답하지 않아요. 조금 뒤에 다시 해 보세요.',
   },
+  notChosen: '하나를 골라 주세요.',
   problem: {
     required: '이 칸을 채워 주세요.',
     tooShort: '{{limit}}글자 이상 써 주세요.',

@@ -42,7 +42,7 @@ export const join = {
   },
   pickClass: {
     title: '새 반을 골라요',
-    detail: '{{grade}}학년이 된 것을 축하해요! 포인트와 배지는 그대로 있어요.',
+    detail: '{{grade}}이 된 것을 축하해요! 포인트와 배지는 그대로 있어요.',
     submit: '이 반으로 시작하기',
   },
 } as const;

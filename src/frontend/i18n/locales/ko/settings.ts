@@ -13,15 +13,12 @@ export const settings = {
   notifications: {
     title: '알림',
     student: '오후 4시 체크 알림과 새 소식',
-    staff: '새 공지',
-    denied: '기기 설정에서 알림을 허용해야 받을 수 있어요.',
     web: '알림은 휴대폰 앱에서 받을 수 있어요.',
   },
   password: {
     title: '비밀번호 바꾸기',
     current: '지금 비밀번호',
     detail: '바꾸면 다른 기기에서는 로그아웃돼요.',
-    wrong: '비밀번호가 맞지 않아요.',
     changed: '비밀번호를 바꿨어요',
   },
   privacy: '앱이 모으는 정보',
