@@ -1,4 +1,55 @@
 import type { Translated } from '../../Translated';
 import type { dashboard as korean } from '../ko/dashboard';
 
-export const dashboard: Translated<typeof korean> = {};
+export const dashboard: Translated<typeof korean> = {
+  participation: '{{rate}} checked today',
+  checkedOf: '{{checks}} of {{students}} at {{school}}.',
+  noStudents: 'Waiting for students',
+  noStudentsDetail: 'Participation shows here once students join {{school}}.',
+  nextSchoolDay: 'No check today. The next school day is {{date}}.',
+  noRules: 'Students can check once at least one rule is switched on.',
+  requests_one: '{{count}} reward request is waiting',
+  requests_other: '{{count}} reward requests are waiting',
+  setHomeroom: 'Set your homeroom',
+  setHomeroomDetail: 'See your class’s participation and who hasn’t checked.',
+  changeHomeroom: 'Change homeroom',
+  figure: { rate: 'Participation', checked: 'Checked', notYet: 'Not yet' },
+  homeroomToday: 'Today in {{seat}}',
+  unchecked: 'Not checked yet',
+  allChecked: 'Everyone has checked!',
+  emptyHomeroom: 'No one has joined this class yet.',
+  more: 'Show more',
+  setup: {
+    title: 'Getting started: {{done}} of {{total}}',
+    done: 'Done',
+    rules: { title: 'Set the rules', detail: 'The starter set takes one tap.' },
+    calendar: {
+      title: 'Enter vacations and closures',
+      detail: 'Days off don’t count against the weekly bonus.',
+    },
+    students: { title: 'Share the school code', detail: 'Students and teachers join with it.' },
+    secondAdmin: {
+      title: 'Add a second admin',
+      detail: 'So the school can be managed when you’re away.',
+    },
+  },
+  trends: {
+    title: 'Last two weeks',
+    scope: 'Figures for',
+    school: 'School',
+    participation: 'Participation',
+    values: 'Average score by value',
+    weakest: 'The weakest value is {{value}}.',
+    none: 'Nothing recorded in the last two weeks.',
+  },
+  classes: {
+    title: 'Classes this month',
+    name: 'Class',
+    rate: 'Rate',
+    average: 'Average',
+    score: 'Score',
+    none: 'Classes show here once students join.',
+  },
+  links: 'Go to',
+  storeAdmin: 'Store admin',
+};

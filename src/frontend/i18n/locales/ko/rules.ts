@@ -1,1 +1,38 @@
-export const rules = {} as const;
+export const rules = {
+  summary: '규칙 {{total}}개 중 {{active}}개를 학생에게 물어봐요.',
+  noneActive: '켜진 규칙이 없어서 학생이 체크할 수 없어요.',
+  howToMove: '손잡이를 끌거나 화살표를 눌러 순서를 바꿔요.',
+  reorder: '순서 바꾸기',
+  moveUp: '{{name}} 위로',
+  moveDown: '{{name}} 아래로',
+  off: '꺼짐',
+  noRulesHere: '아직 규칙이 없어요.',
+  starter: {
+    title: '아직 규칙이 없어요',
+    detail:
+      '학교급에 맞춘 기본 규칙으로 시작한 뒤 자유롭게 고쳐 보세요. 장소를 추가해서 직접 만들 수도 있어요.',
+    add: '기본 규칙 넣기',
+  },
+  rule: {
+    add: '규칙 추가',
+    addTo: '{{place}}에 규칙 추가',
+    edit: '규칙 수정',
+    editNamed: '{{text}} 수정',
+    text: '규칙 내용',
+    hint: '학생이 O나 X로 답할 수 있게 써 주세요.',
+    example: '복도에서 오른쪽으로 걸었어요.',
+    value: '가치',
+    place: '장소',
+    delete: '규칙 삭제',
+    deleteQuestion: '이 규칙을 삭제할까요?',
+    deleteDetail: '지난 체크 기록에는 그대로 남아요. 잠시만 빼려면 삭제하지 말고 꺼 두세요.',
+  },
+  place: {
+    add: '장소 추가',
+    edit: '장소 수정',
+    editNamed: '{{name}} 수정',
+    name: '장소 이름',
+    example: '도서관',
+    delete: '장소 삭제',
+  },
+} as const;
