@@ -5,7 +5,7 @@ export interface RuleInsight extends AskedRule {
   answers: number;
 }
 
-const LEAST_ANSWERS = 5;
+export const LEAST_ANSWERS = 5;
 const LISTED = 3;
 
 /** Checks come oldest first, so each rule carries its latest wording. */
