@@ -46,12 +46,16 @@ export interface Streaks {
   longest: number;
 }
 
-export function streaksOf({ calendar, attendance, today }: Standing): Streaks {
-  const history = { from: attendance.since, through: today };
+/** Over the whole history, or over part of it with the streak carried into that part. */
+export function streaksOf(
+  { calendar, attendance, today }: Standing,
+  history: Period = { from: attendance.since, through: today },
+  carried = 0,
+): Streaks {
   const checked = checkedTest(attendance);
   const todayNumber = toDayNumber(today);
-  let current = 0;
-  let longest = 0;
+  let current = carried;
+  let longest = carried;
   for (const day of countedDays(calendar, attendance.seats, history, today)) {
     if (checked(day)) current += 1;
     else if (day !== todayNumber) current = 0;

@@ -1,4 +1,4 @@
-import { withCheck, type Attendance, type Standing } from './attendance';
+import { streaksOf, withCheck, type Attendance, type Standing } from './attendance';
 import { buildCalendar, type ClosedDay } from './calendar';
 import { spanCovers, type DateSpan, type IsoDate, type Period } from './dates';
 import { publicHolidays, type HolidaySet } from './holidays';
@@ -12,6 +12,8 @@ export interface Term extends Period {
   attendance: Attendance;
   /** Mondays of the period's weeks whose bonus has been paid. */
   paidWeeks: IsoDate[];
+  /** The streak as the period began. The device lacks the older calendar to count it. */
+  streakBefore: number;
 }
 
 /** The server's days rule inside the term, the bundled holidays beyond it. Queued checks count. */
@@ -23,3 +25,6 @@ export function standingFromTerm(term: Term, today: IsoDate, queuedDates: IsoDat
     today,
   };
 }
+
+export const streakInTerm = (term: Term, standing: Standing): number =>
+  streaksOf(standing, { from: term.from, through: standing.today }, term.streakBefore).current;

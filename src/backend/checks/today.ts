@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { CallAnswer } from '@/contract';
+import { streaksOf } from '@/domain/attendance';
 import { checkStatus } from '@/domain/check';
 import { addDays, mondayOf, toDayNumber, toIsoDate, type Period } from '@/domain/dates';
 import type { ClosedDay } from '@/domain/calendar';
@@ -63,7 +64,8 @@ function closedDaysIn({ calendar }: MemberScope, period: Period): ClosedDay[] {
 
 export async function todaysCheck(scope: MemberScope): Promise<Today> {
   const { school, member, today } = scope;
-  const status = checkStatus(standingOf(scope, member), scope.hasRules);
+  const standing = standingOf(scope, member);
+  const status = checkStatus(standing, scope.hasRules);
   const period = { from: addDays(mondayOf(today), -7), through: addDays(today, DAYS_AHEAD) };
   const { paidWeeks, unannouncedWeeks } = await bonusesSince(scope, member, period.from);
   return {
@@ -79,6 +81,8 @@ export async function todaysCheck(scope: MemberScope): Promise<Today> {
       ruledSpans: scope.ruledSpans,
       attendance: member,
       paidWeeks,
+      streakBefore: streaksOf(standing, { from: member.since, through: addDays(period.from, -1) })
+        .current,
     },
     unannouncedWeeks,
   };

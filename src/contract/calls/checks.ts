@@ -27,6 +27,7 @@ const term = z.object({
   ruledSpans: spans,
   attendance: z.object({ seats: spans, since: isoDate, marks: z.string() }),
   paidWeeks: z.array(isoDate),
+  streakBefore: z.number(),
 });
 
 const pointEntry = z.object({
