@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { LIMITS } from '@/contract/limits';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -29,7 +29,7 @@ export async function buildServer({
   const app = Fastify({
     logger,
     // Request lines hold addresses, ids and searched nicknames.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30_000,
