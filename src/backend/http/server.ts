@@ -7,6 +7,12 @@ import { sendFailure } from './failures';
 import { guardRoutes } from './guard';
 import { serveWebApp } from './web';
 
+/** No browser may treat an answer as a page. The web app replaces these with its own. */
+const DATA_HEADERS = [
+  ['x-content-type-options', 'nosniff'],
+  ['content-security-policy', "default-src 'none'; frame-ancestors 'none'"],
+] as const;
+
 export interface ServerOptions extends Omit<Services, 'log'> {
   /** The folder of the web build. Without it only the API is served. */
   webDir?: string;
@@ -34,11 +40,17 @@ export async function buildServer({
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30_000,
     frameworkErrors: sendFailure,
+    // A request that reaches a stopping server is still answered.
+    return503OnClosing: false,
   });
   const services: Services = { ...rest, log: app.log };
 
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) => sendFailure(new Refusal('not_found'), request, reply));
+  app.addHook('onRequest', (_request, reply, done) => {
+    for (const [name, value] of DATA_HEADERS) reply.raw.setHeader(name, value);
+    done();
+  });
   guardRoutes(app, services);
   await app.register((api) => serveApi(api, services));
   if (webDir) await app.register((web) => serveWebApp(web, webDir));
