@@ -9,6 +9,7 @@ body {
   background: #ddd1c3;
   /* Korean wraps between words, not between syllables. */
   word-break: keep-all;
+  text-wrap: pretty;
 }
 
 #root {

@@ -13,6 +13,8 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
   name: FieldPath<Values>;
   /** Keeps the form's value as a number, or null while the field is empty. */
   numeric?: boolean;
+  /** Said in place of the general sentence when the server refuses this field. */
+  refusal?: string;
 }
 
 const toNumber = (typed: string): number | null => typedNumber(typed) ?? null;
@@ -22,6 +24,7 @@ export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   numeric,
+  refusal,
   ...rest
 }: FormFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +47,7 @@ export function FormField<Values extends FieldValues, Output>({
         onChange(numeric ? toNumber(text) : text);
       }}
       onBlur={onBlur}
-      error={problemText(t, fieldState.error)}
+      error={(fieldState.error?.type === 'server' && refusal) || problemText(t, fieldState.error)}
     />
   );
 }

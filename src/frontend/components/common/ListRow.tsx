@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.card,
   },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { maxWidth: '35%', textAlign: 'right' },
   divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
 });
 

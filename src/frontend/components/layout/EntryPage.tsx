@@ -105,7 +105,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: -gap.row,
   },
-  emblem: { alignItems: 'center' },
+  // Sinks a little when there is room to spare.
+  emblem: { flexGrow: 1, maxHeight: 176, alignItems: 'center', justifyContent: 'flex-end' },
   titles: { gap: gap.xs },
   card: {
     gap: gap.row,

@@ -12,6 +12,7 @@ export const auth: Translated<typeof korean> = {
   roleName: { student: 'Student', teacher: 'Teacher' },
   email: 'E-mail',
   password: 'Password',
+  wrongPassword: 'That password is wrong.',
   newPassword: 'New password',
   passwordHint: 'At least {{least}} characters',
   nickname: 'Nickname',

@@ -9,6 +9,7 @@ export const auth = {
   roleName: { student: '학생', teacher: '선생님' },
   email: '이메일',
   password: '비밀번호',
+  wrongPassword: '비밀번호가 맞지 않아요.',
   newPassword: '새 비밀번호',
   passwordHint: '{{least}}글자 이상',
   nickname: '별명',

@@ -30,7 +30,15 @@ export function EmailField<Values extends FieldValues, Output>(
 export function PasswordField<Values extends FieldValues, Output>(
   field: CredentialProps<Values, Output> & { label: string },
 ): ReactElement {
-  return <FormField {...field} password autoComplete="current-password" />;
+  const { t } = useTranslation();
+  return (
+    <FormField
+      {...field}
+      password
+      autoComplete="current-password"
+      refusal={t('auth.wrongPassword')}
+    />
+  );
 }
 
 export function NewPasswordField<Values extends FieldValues, Output>(

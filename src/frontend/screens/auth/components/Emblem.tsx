@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { brandGradient, corner, depth, gap, palette } from '@/frontend/theme';
+import { brandGradient, corner, depth, palette } from '@/frontend/theme';
 
 const SIZE = 112;
 
@@ -33,5 +33,5 @@ export function Emblem(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { marginTop: gap.xl, borderRadius: corner.dock, ...depth.glowing },
+  tile: { borderRadius: corner.dock, ...depth.glowing },
 });

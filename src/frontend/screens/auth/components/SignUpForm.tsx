@@ -20,6 +20,8 @@ interface SignUpFormProps {
   children: ReactNode;
 }
 
+// Browsers know only the HTML name. Phones accept it too, though React Native's types omit it.
+const BIRTH_YEAR = 'bday-year' as 'birthdate-year';
 const EXAMPLE_AGE = { student: 10, teacher: 35 };
 
 export function SignUpForm({ signUp, askRole, children }: SignUpFormProps): ReactElement {
@@ -73,7 +75,7 @@ export function SignUpForm({ signUp, askRole, children }: SignUpFormProps): Reac
           name="birthYear"
           label={t('auth.birthYear')}
           hint={t('auth.birthYearHint', { example: thisYear() - EXAMPLE_AGE[role] })}
-          autoComplete="birthdate-year"
+          autoComplete={BIRTH_YEAR}
           onSubmitEditing={submit}
         />
       </View>
