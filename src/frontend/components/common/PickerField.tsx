@@ -10,18 +10,13 @@ import { fieldBox, FieldFrame, type FieldTexts } from './FieldFrame';
 import { RowContent, RowGroup, rowStyle } from './ListRow';
 import { Sheet } from './Sheet';
 import { Tap } from './Tap';
-import { TextField } from './TextField';
 import { Txt } from './Txt';
 
 interface PickerFieldProps<Value> extends ChoiceProps<Value>, FieldTexts {
   placeholder?: string;
   /** Shows the options as a grid of this many columns instead of a list. */
   columns?: number;
-  /** For long lists: adds a search field and shows the first matches. */
-  searchable?: boolean;
 }
-
-const SHOWN_MATCHES = 30;
 
 export function PickerField<Value>({
   label,
@@ -32,19 +27,11 @@ export function PickerField<Value>({
   onChange,
   placeholder,
   columns,
-  searchable,
 }: PickerFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const [search, setSearch] = useState('');
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
-  const wanted = search.trim().toLowerCase();
-  const matches = searchable
-    ? options
-        .filter((option) => option.label.toLowerCase().includes(wanted))
-        .slice(0, SHOWN_MATCHES)
-    : options;
 
   const pick = (next: Value): void => {
     setOpen(false);
@@ -58,7 +45,6 @@ export function PickerField<Value>({
         aria-expanded={open}
         onPress={() => {
           Keyboard.dismiss();
-          setSearch('');
           setOpen(true);
         }}
         style={[fieldBox.idle, styles.box, !!error && fieldBox.invalid]}
@@ -69,22 +55,12 @@ export function PickerField<Value>({
         <ChevronDown aria-hidden size={20} color={palette.brand} />
       </Tap>
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
-        {searchable && (
-          <TextField
-            label={t('common.search')}
-            hint={matches.length === 0 ? t('common.noMatch') : undefined}
-            value={search}
-            onChangeText={setSearch}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        )}
         {columns ? (
-          <Chips label={label} options={matches} value={value} onChange={pick} columns={columns} />
+          <Chips label={label} options={options} value={value} onChange={pick} columns={columns} />
         ) : (
           <View role="radiogroup" aria-label={label}>
             <RowGroup>
-              {matches.map((option) => (
+              {options.map((option) => (
                 <Tap
                   key={String(option.value)}
                   role="radio"

@@ -37,7 +37,7 @@ export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.block}>
-      <ActivityIndicator size="large" color={palette.brand} aria-label={t('common.loading')} />
+      <ActivityIndicator size="large" color={palette.brand} aria-label={t('common.fetching')} />
     </View>
   );
 }

@@ -57,7 +57,8 @@ export const auth: Translated<typeof korean> = {
     },
     who: {
       title: 'Who can see it',
-      detail: 'You and your school’s teachers. Other schools see only the whole school’s score.',
+      detail:
+        'You, your school’s teachers and whoever runs the server. Other schools see only the whole school’s score.',
     },
     until: {
       title: 'How long it is kept',
