@@ -40,8 +40,13 @@ const asPhone = (platform: 'ios' | 'android') => ({
 // These need Chromium and the web build, so they run only with `--project browser`.
 const browserAsked = process.argv.some((word) => /^(--project=)?browser$/.test(word));
 
+// The real backend answers when it does, outside `act`; the rest is React Native being loaded whole.
+const expectedWarnings =
+  /not wrapped in act|resolves to two different files|extracted from react-native core|has been deprecated and will be removed/;
+
 export default defineConfig({
   test: {
+    onConsoleLog: (log) => !expectedWarnings.test(log),
     projects: [
       inNode('domain'),
       inNode('backend'),

@@ -53,8 +53,8 @@ export function openOfflineCache(session: Session): () => void {
   for (const [key, data] of saved) queryClient.setQueryData(key, data, { updatedAt: 1 });
 
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && isKept(event.query))
-      save(session);
+    const loaded = event.type === 'updated' && event.action.type === 'success';
+    if ((loaded || event.type === 'removed') && isKept(event.query)) save(session);
   });
   return () => {
     stopSaving();

@@ -1,12 +1,12 @@
 import type { CallAnswer } from '@/contract';
 import type { CheckResult } from '@/contract/calls/checks';
-import { hasChecked, streaksOf } from '@/domain/attendance';
+import { hasChecked } from '@/domain/attendance';
 import { nextSchoolDay } from '@/domain/calendar';
 import { checkStatus, type CheckStatus } from '@/domain/check';
 import type { IsoDate } from '@/domain/dates';
 import { DAILY_POINTS, WEEKLY_BONUS } from '@/domain/points';
 import type { Answers, AskedPlace } from '@/domain/rules';
-import { standingFromTerm } from '@/domain/term';
+import { standingFromTerm, streakInTerm } from '@/domain/term';
 import { describeWeek, type WeekView } from '@/domain/week';
 import type { QueuedCheck } from './checkQueue';
 
@@ -54,7 +54,7 @@ export function describeStudentDay(
     handedIn: accepted ?? waiting.find((check) => check.date === date),
     nextSchoolDay: nextSchoolDay(standing.calendar, date),
     week,
-    streak: streaksOf(standing).current,
+    streak: streakInTerm(term, standing),
     waitingDates,
     waitingPoints: waiting.length * DAILY_POINTS + waitingBonus,
     unannouncedWeeks,

@@ -1,7 +1,13 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useContext, useEffect, useEffectEvent, useMemo } from 'react';
 import type { CallAnswer, CallName } from '@/contract';
-import { callQuery, pagedQuery, type PagedCallName } from '@/frontend/application/queries';
+import {
+  callQuery,
+  pagedQuery,
+  queryClient,
+  type PagedCallName,
+} from '@/frontend/application/queries';
 import type { InputOf } from '@/frontend/services/api';
 import { failureOf, type CallFailure } from '@/frontend/services/failure';
 
@@ -22,14 +28,25 @@ export interface Read<Data> {
   refresh: () => Promise<unknown>;
 }
 
+// Tabs, and screens lower in the stack, stay mounted, so coming back to one mounts nothing.
+function useReloadOnReturn(queryKey: QueryKey): void {
+  const navigation = useContext(NavigationContext);
+  const reload = useEffectEvent(() =>
+    queryClient.refetchQueries({ queryKey, exact: true, stale: true }, { cancelRefetch: false }),
+  );
+  useEffect(() => navigation?.addListener('focus', () => void reload()), [navigation]);
+}
+
 /** Reads one call of the contract. Pass `{}` for a call that takes nothing. */
 export function useCall<Name extends CallName>(
   name: Name,
   input: InputOf<Name>,
   { enabled, keepPrevious, everyMs }: ReadOptions = {},
 ): Read<CallAnswer<Name>> {
+  const query = callQuery(name, input);
+  useReloadOnReturn(query.queryKey);
   const { data, error, isFetching, refetch } = useQuery<CallAnswer<Name>>({
-    ...callQuery(name, input),
+    ...query,
     enabled,
     refetchInterval: everyMs,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -52,8 +69,10 @@ export function usePagedCall<Name extends PagedCallName>(
   input: InputOf<Name>,
   { enabled, keepPrevious, everyMs }: ReadOptions = {},
 ): PagedRead<ItemOf<Name>, CallAnswer<Name>> {
+  const query = pagedQuery(name, input);
+  useReloadOnReturn(query.queryKey);
   const paged = useInfiniteQuery({
-    ...pagedQuery(name, input),
+    ...query,
     enabled,
     refetchInterval: everyMs,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

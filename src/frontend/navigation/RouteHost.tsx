@@ -5,7 +5,6 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -23,8 +22,8 @@ interface RouteHostProps {
   paths: Paths['screens'];
   /** The route that lies under any other when an address is opened directly. */
   first: keyof Routes;
-  /** The route on top when the address names none. */
-  opening?: keyof Routes;
+  /** The routes to start with, in place of those that the address names. */
+  opening?: (keyof Routes)[];
   children: ReactNode;
 }
 
@@ -48,9 +47,8 @@ export function RouteHost({ paths, first, opening, children }: RouteHostProps): 
       ref={rootNavigation}
       theme={theme}
       linking={linking}
-      initialState={opening && { index: 1, routes: [{ name: first }, { name: opening }] }}
+      initialState={opening && { routes: opening.map((name) => ({ name })) }}
       documentTitle={{ formatter: (_, route) => titleOf(route?.name ?? first) }}
-      onReady={hideSplash}
     >
       <Stack.Navigator initialRouteName={first} screenOptions={screenOptions}>
         {children}

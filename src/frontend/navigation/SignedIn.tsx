@@ -1,4 +1,3 @@
-import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +20,6 @@ const POLL_MS = 15_000;
 // A session can outlive its cache, as when an iPhone's keychain survives a reinstall.
 function AwaitingMe({ read }: { read: Read<unknown> }): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => hideSplash(), []);
   return (
     <EntryPage title={t('common.appName')}>
       <NotLoaded read={read} />
@@ -31,7 +29,7 @@ function AwaitingMe({ read }: { read: Read<unknown> }): ReactElement {
 }
 
 export function SignedIn(): ReactElement {
-  useEffect(stayCurrent, []);
+  useEffect(() => stayCurrent(), []);
   const me = useCall('me', {}, { everyMs: POLL_MS });
   if (!me.data) return <AwaitingMe read={me} />;
   return (

@@ -67,7 +67,7 @@ const overlay = { layout: slideIn, options: { animation: 'slide_from_right' } } 
 interface StageRoutesProps {
   stage: Stage;
   role: Role;
-  opening?: keyof Routes;
+  opening?: (keyof Routes)[];
 }
 
 // A route exists only for those who may use it, so losing a role closes its screens.
@@ -122,10 +122,11 @@ const StageRoutes = memo(function StageRoutes({
 export function SignedInRoutes(): ReactElement {
   const me = useMe();
   const stage = stageOf(me);
-  const [seen, setSeen] = useState({ stage, founder: false });
-  if (seen.stage !== stage)
-    setSeen({ stage, founder: seen.stage === 'unjoined' && me.role === 'admin' });
-  // Whoever has just registered a school is shown its code first.
-  const opening = seen.founder ? 'SchoolCode' : undefined;
-  return <StageRoutes key={stage} stage={stage} role={me.role} opening={opening} />;
+  const [seen, setSeen] = useState<Pick<StageRoutesProps, 'stage' | 'opening'>>({ stage });
+  // A new stage starts afresh, and whoever has just registered a school is shown its code.
+  if (seen.stage !== stage) {
+    const founder = seen.stage === 'unjoined' && me.role === 'admin';
+    setSeen({ stage, opening: founder ? [FIRST[stage], 'SchoolCode'] : [FIRST[stage]] });
+  }
+  return <StageRoutes key={stage} stage={stage} role={me.role} opening={seen.opening} />;
 }

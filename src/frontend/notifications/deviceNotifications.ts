@@ -8,6 +8,7 @@ import { newId } from '@/frontend/services/newId';
 export const canNotify: boolean = true;
 
 const channelId = 'school';
+const ASKED_KEY = 'permissionAsked';
 const TOKEN_KEY = 'pushToken';
 
 export function prepareNotifications(): void {
@@ -43,9 +44,12 @@ export const pushService: PushService = {
       name: i18n.t('reminders.channel'),
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const before = await Notifications.getPermissionsAsync();
-    const { granted } =
-      before.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : before;
+    // Remembered here, because Android 13 reports "denied" even before it has ever asked.
+    const askedBefore = readStored<boolean>(ASKED_KEY);
+    writeStored(ASKED_KEY, true);
+    const { granted } = await (askedBefore
+      ? Notifications.getPermissionsAsync()
+      : Notifications.requestPermissionsAsync());
     return granted ? localToken() : null;
   },
 

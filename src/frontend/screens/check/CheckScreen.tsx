@@ -34,6 +34,8 @@ export function CheckScreen(): ReactElement {
       />
     );
 
+  // Home's button takes Submit's place, and a double tap must not skip the result.
+  const justSent = phase === 'sending' || phase === 'justSent';
   const body = (): ReactElement => {
     if (day?.handedIn)
       return <CheckOutcome day={day} handedIn={day.handedIn} celebrate={phase !== 'idle'} />;
@@ -45,7 +47,9 @@ export function CheckScreen(): ReactElement {
     <Screen
       title={t('navigation.title.Check')}
       footer={
-        <Button label={t('check.toHome')} onPress={() => go.popTo('Tabs', { screen: 'Home' })} />
+        !justSent && (
+          <Button label={t('check.toHome')} onPress={() => go.popTo('Tabs', { screen: 'Home' })} />
+        )
       }
     >
       {day && <RefusalNotices onlyOn={day.date} />}

@@ -2,7 +2,7 @@ import type { Translated } from '../../Translated';
 import type { check as korean } from '../ko/check';
 
 export const check: Translated<typeof korean> = {
-  honest: 'X earns the same points as O. Just be honest.',
+  honest: 'Be honest: X earns as much as O.',
   kept: 'I did',
   notKept: 'Not today',
   progress: '{{answered}} of {{total}} answered',
@@ -19,7 +19,7 @@ export const check: Translated<typeof korean> = {
     tally: 'You kept {{kept}} of {{asked}}.',
     perfect: 'You kept every rule!',
     honest: 'Thanks for being honest.',
-    bonus: 'Weekly bonus {{bonus}}',
+    bonus: 'Weekly bonus',
     bonusDetail: 'You checked on every school day this week!',
     badge: 'New badge: {{name}}',
     answers: 'Answers can’t be changed once submitted.',

@@ -15,7 +15,7 @@ export const check = {
     tally: '규칙 {{asked}}개 중 {{kept}}개를 지켰어요.',
     perfect: '모든 규칙을 지켰어요!',
     honest: '솔직하게 답해 줘서 고마워요.',
-    bonus: '주간 보너스 {{bonus}}',
+    bonus: '주간 보너스',
     bonusDetail: '이번 주 학교 가는 날에 모두 체크했어요!',
     badge: '새 배지: {{name}}',
     answers: '낸 답은 바꿀 수 없어요.',

@@ -1,17 +1,16 @@
-import Award from 'lucide-react-native/icons/award';
-import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rulesOf, shownScore, tallyOf } from '@/domain/rules';
 import type { HandedIn, StudentDay } from '@/frontend/application/studentDay';
 import { AttentionRow } from '@/frontend/components/common/AttentionRow';
-import { Banner } from '@/frontend/components/common/Banner';
 import { FigureRow, FigureTile } from '@/frontend/components/common/FigureTile';
 import { Txt } from '@/frontend/components/common/Txt';
 import { useMe } from '@/frontend/hooks/useMe';
 import { useFormats } from '@/frontend/i18n/format';
+import { BADGE_ICONS } from '../../growth/components/BadgeShelf';
 import { WaitingPoints } from '../../home/components/WaitingPoints';
 import { WeekStrip } from '../../home/components/WeekStrip';
+import { BonusCard } from './BonusCard';
 import { GivenAnswers } from './GivenAnswers';
 import { ResultHero } from './ResultHero';
 
@@ -31,17 +30,11 @@ export function CheckOutcome({ day, handedIn, celebrate }: CheckOutcomeProps): R
     <>
       <ResultHero tally={tally} result={result} celebrate={celebrate} />
       <WaitingPoints day={day} />
-      {!!result?.bonus && (
-        <Banner
-          icon={Gift}
-          title={t('check.result.bonus', { bonus: format.pointsChange(result.bonus) })}
-          message={t('check.result.bonusDetail')}
-        />
-      )}
+      {!!result?.bonus && <BonusCard amount={result.bonus} celebrate={celebrate} />}
       {result?.badges.map((badge) => (
         <AttentionRow
           key={badge}
-          icon={Award}
+          icon={BADGE_ICONS[badge]}
           tone="gold"
           title={t('check.result.badge', { name: t(`common.badge.${badge}.name`) })}
           detail={t(`common.badge.${badge}.detail`)}
