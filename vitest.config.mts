@@ -37,8 +37,9 @@ const asPhone = (platform: 'ios' | 'android') => ({
   },
 });
 
-// These need Chromium and the web build, so they run only with `--project browser`.
-const browserAsked = process.argv.some((word) => /^(--project=)?browser$/.test(word));
+// For tests that need Chromium or PostgreSQL, and so run only with `--project <name>`.
+const ifAsked = (name: string, options: object) =>
+  process.argv.some((word) => word.replace('--project=', '') === name) ? [inNode(name, options)] : [];
 
 // The real backend answers when it does, outside `act`; the rest is React Native being loaded whole.
 const expectedWarnings =
@@ -52,9 +53,12 @@ export default defineConfig({
       inNode('backend'),
       asPhone('ios'),
       asPhone('android'),
-      ...(browserAsked
-        ? [inNode('browser', { testTimeout: 120_000, expect: { poll: { timeout: 10_000 } } })]
-        : []),
+      ...ifAsked('browser', { testTimeout: 120_000, expect: { poll: { timeout: 10_000 } } }),
+      ...ifAsked('operations', {
+        testTimeout: 240_000,
+        expect: { poll: { timeout: 90_000 } },
+        globalSetup: 'tests/operations/support/build.ts',
+      }),
     ],
   },
 });
