@@ -39,7 +39,9 @@ const asPhone = (platform: 'ios' | 'android') => ({
 
 // For tests that need Chromium or PostgreSQL, and so run only with `--project <name>`.
 const ifAsked = (name: string, options: object) =>
-  process.argv.some((word) => word.replace('--project=', '') === name) ? [inNode(name, options)] : [];
+  process.argv.some((word) => word.replace('--project=', '') === name)
+    ? [inNode(name, options)]
+    : [];
 
 // The real backend answers when it does, outside `act`; the rest is React Native being loaded whole.
 const expectedWarnings =

@@ -1,5 +1,5 @@
-import { createWriteStream, existsSync, statSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { createWriteStream, existsSync, rmSync, statSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { once } from 'node:events';
 import type { Writable } from 'node:stream';
@@ -27,6 +27,8 @@ export async function saveBackup(
       `Cannot write ${file} (${code}). Check that its folder exists and that this user can write to it.`,
     );
   });
+  const discard = (): void => rmSync(unfinished, { force: true });
+  process.on('exit', discard);
   try {
     await write(destination);
     flush(unfinished);
@@ -37,6 +39,7 @@ export async function saveBackup(
     return contents;
   } finally {
     destination.destroy();
-    await rm(unfinished, { force: true });
+    process.off('exit', discard);
+    discard();
   }
 }

@@ -49,6 +49,8 @@ export async function changeAccount(
 }
 
 export async function backUp(settings: Settings, file: string, replace: boolean): Promise<void> {
+  // Exiting, unlike dying of the signal, removes the unfinished file.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
   const contents = await saveBackup(file, replace, (destination) =>
     runTask(settings, { name: 'backup' }, destination),
   );

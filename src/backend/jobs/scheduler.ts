@@ -48,6 +48,8 @@ export async function startScheduler(
   const boss = new PgBoss({
     db: patientAdapter(services.engine),
     pollingIntervalSeconds: 5,
+    // At the default of 30, one late look can skip the minute in which a job was due.
+    cronMonitorIntervalSeconds: 10,
     archiveCompletedAfterSeconds: HOUR_SECONDS,
     deleteAfterDays: 1,
   });

@@ -42,7 +42,7 @@ const startParams = [
   ...[
     // The default, fdatasync, is one more call that Emscripten only pretends to make.
     'wal_sync_method=fsync',
-    'shared_buffers=48MB',
+    'shared_buffers=64MB',
   ].flatMap((setting) => ['-c', setting]),
 ];
 
