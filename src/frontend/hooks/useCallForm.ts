@@ -7,13 +7,13 @@ import { toFieldError } from '@/frontend/i18n/problems';
 import type { InputOf } from '@/frontend/services/api';
 import type { CallFailure, CallFailureCode } from '@/frontend/services/failure';
 import { useAction } from './useAction';
-import { useRetryId } from './useRetryId';
+import { useRetryIds } from './useRetryIds';
 
 interface CallFormOptions<Name extends CallName, Values extends FieldValues, Valid> {
   /** The call's body schema, or a part of it. */
   schema: z.ZodType<Valid, Values>;
   defaults: DefaultValues<Values>;
-  /** `retryId` stays the same until the form has been saved. */
+  /** `retryId` stays the same while the same input is sent again. */
   toInput: (valid: Valid, retryId: string) => InputOf<Name>;
   /** Refusals that belong beside a field, such as `{ email_taken: 'email' }`. */
   fieldFor?: Partial<Record<CallFailureCode, FieldPath<Values>>>;
@@ -40,7 +40,7 @@ export function useCallForm<Name extends CallName, Values extends FieldValues, V
   { schema, defaults, toInput, fieldFor, refreshes, onDone }: CallFormOptions<Name, Values, Valid>,
 ): CallForm<Values, Valid> {
   const form = useSchemaForm(schema, defaults);
-  const [retryId, renewRetryId] = useRetryId();
+  const retryIds = useRetryIds();
   const [failure, setFailure] = useState<CallFailure | null>(null);
 
   const fieldOf = ({ code, field }: CallFailure): FieldPath<Values> | undefined => {
@@ -62,9 +62,10 @@ export function useCallForm<Name extends CallName, Values extends FieldValues, V
   const submit = (): Promise<void> =>
     form.handleSubmit(async (valid) => {
       setFailure(null);
+      const retryId = retryIds.idFor(toInput(valid, ''));
       await action.run(toInput(valid, retryId), (answer) => {
         form.reset(form.getValues());
-        renewRetryId();
+        retryIds.renew();
         onDone?.(answer, valid);
       });
     })();

@@ -7,7 +7,7 @@ export interface RetryIds {
   renew: () => void;
 }
 
-/** As `useRetryId`, with an id for each subject: what was changed after a failure is no retry. */
+/** Ids that make the server act once on a retry. What was changed after a failure is no retry. */
 export function useRetryIds(): RetryIds {
   const [ids] = useState(() => new Map<string, string>());
   return {
