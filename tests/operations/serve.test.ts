@@ -88,6 +88,31 @@ describe('the embedded database', () => {
     expect(output).not.toContain('node_modules/@electric-sql/pglite');
   });
 
+  test('stops the server, acknowledging nothing, when the disk fails', async () => {
+    const store = await empty('embedded');
+    const { students, check } = await seedSchool(store, 1);
+    const preload = new URL('support/failingDisk.mjs', import.meta.url).href;
+    const marker = join(scratchFolder(), 'failed');
+    const server = await serve({
+      ...store,
+      NODE_OPTIONS: `--import ${preload}`,
+      TEST_DISK_FAILED: marker,
+    });
+    writeFileSync(marker, '');
+    await expect(server.as(students[0])('submitCheck', { body: check })).rejects.toThrow();
+    expect(await server.ended).toEqual(stopsWith('The embedded database stopped: could not fsync'));
+
+    const call = (await serve(store)).as(students[0]);
+    expect(await call('submitCheck', { body: check })).toMatchObject({ points: 100 });
+  });
+
+  test('says what to do when its files are damaged', async () => {
+    const store = await empty('embedded');
+    await seedSchool(store, 1);
+    writeFileSync(join(store.DATA_DIR, 'database/global/pg_control'), 'damaged');
+    expect(await run(['serve'], { ...store, PORT: '0' })).toEqual(stopsWith('restore a backup'));
+  });
+
   test('needs a folder', async () => {
     const file = join(scratchFolder(), 'file');
     writeFileSync(file, '');
