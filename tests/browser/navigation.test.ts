@@ -119,3 +119,18 @@ test('a tab loads again when it is returned to', async () => {
   await press(page, 'Store');
   await see(page, 'Rice cake');
 });
+
+test('typed text is not lost to Back without a question', async () => {
+  const page = await web.open((await web.backend.newSchool()).admin);
+  await press(page, 'Menu');
+  await press(page.getByRole('dialog'), 'Notice');
+  const title = page.getByRole('textbox').first();
+  await title.fill('Sports day');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  expect(await title.inputValue()).toBe('Sports day');
+
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await expect.poll(() => page.url()).toMatch(/\/app\/home$/);
+});

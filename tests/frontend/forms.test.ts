@@ -76,3 +76,12 @@ test('an action sends the same input once at a time, but different inputs side b
   );
   expect(sent('POST /places').map(({ body }) => body.name)).toEqual(['Gym', 'Library']);
 });
+
+test('values edited after a lost response are not swallowed as a retry', async () => {
+  const { submit, places } = await placeForm();
+  phone.api.become({ kind: 'losingResponses' });
+  await submit('Library');
+  phone.api.become({ kind: 'working' });
+  await submit('Gym');
+  expect(await places()).toContain('Gym');
+});

@@ -37,3 +37,7 @@ export const saveDraft = (userId: string, draft: CheckDraft): void =>
   writeStored(draftKey(userId), draft);
 
 export const discardDraft = (userId: string): void => deviceShelf.remove(draftKey(userId));
+
+/** The saved draft, less what no longer applies to this date and these rules. */
+export const draftFor = (userId: string, date: IsoDate, rules: AskedRule[]): CheckDraft =>
+  draftReducer(loadDraft(userId), { type: 'asked', date, rules });

@@ -1,26 +1,16 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { rulesOf, type Answers } from '@/domain/rules';
+import { answersExactly, rulesOf, type Answers } from '@/domain/rules';
+import { draftFor, draftReducer, saveDraft } from '@/frontend/application/checkDraft';
 import type { StudentDay } from '@/frontend/application/studentDay';
 import { Banner } from '@/frontend/components/common/Banner';
-import { Button } from '@/frontend/components/common/Button';
-import { ProgressBar } from '@/frontend/components/common/ProgressBar';
-import { Txt } from '@/frontend/components/common/Txt';
+import { useMe } from '@/frontend/hooks/useMe';
 import { ScreenFrame } from '@/frontend/navigation/Screen';
-import { gap, palette } from '@/frontend/theme';
 import { RefusalNotices } from '../../home/components/RefusalNotices';
-import { useDraft } from '../hooks/useDraft';
 import { useRuleScroller } from '../hooks/useRuleScroller';
+import { AnsweredBar, AnsweredCount, CheckActions } from './CheckProgress';
+import { DraftProvider } from './DraftProvider';
 import { RuleList } from './RuleList';
 
 interface CheckFormProps {
@@ -29,98 +19,67 @@ interface CheckFormProps {
   onSubmit: (answers: Answers) => Promise<void>;
 }
 
+/** It does not follow the answers itself, so a tap redraws only the parts that show them. */
 export function CheckForm({ day, sending, onSubmit }: CheckFormProps): ReactElement {
   const { t } = useTranslation();
-  const rules = useMemo(() => rulesOf(day.places), [day.places]);
-  const { answers, answer } = useDraft(day.date, rules);
+  const { id: userId } = useMe();
+  const { date, places, ruleSet } = day;
+  const rules = useMemo(() => rulesOf(places), [places]);
   const scroller = useRuleScroller();
   const { reveal, jumpTo } = scroller;
-  const [seenRuleSet, setSeenRuleSet] = useState(day.ruleSet);
-  const unanswered = rules.filter(({ id }) => !(id in answers));
-  const nextRuleId = unanswered[0]?.id;
-  const answered = rules.length - unanswered.length;
+  const [seenRuleSet, setSeenRuleSet] = useState(ruleSet);
 
   // A draft that is opened again, or whose rules have changed, goes on where it is needed.
-  const resume = useEffectEvent(() => nextRuleId && answered > 0 && reveal(nextRuleId));
-  useEffect(() => void resume(), [day.ruleSet]);
+  useEffect(() => {
+    const { answers } = draftFor(userId, date, rules);
+    const next = rules.find(({ id }) => !(id in answers));
+    if (next && Object.keys(answers).length > 0) reveal(next.id);
+  }, [userId, date, rules, reveal]);
 
-  const onAnswer = useCallback(
+  const answer = useCallback(
     (ruleId: string, kept: boolean): void => {
-      const before = answer(ruleId, kept);
-      if (ruleId in before) return;
+      if (sending) return;
+      const before = draftFor(userId, date, rules);
+      saveDraft(userId, draftReducer(before, { type: 'answered', ruleId, kept }));
+      if (ruleId in before.answers) return;
       const at = rules.findIndex(({ id }) => id === ruleId);
       const next = [...rules.slice(at + 1), ...rules.slice(0, at)].find(
-        ({ id }) => !(id in before),
+        ({ id }) => !(id in before.answers),
       );
       if (next) reveal(next.id);
     },
-    [answer, reveal, rules],
+    [userId, date, rules, reveal, sending],
   );
 
-  const progress = (
-    <ProgressBar
-      label={t('check.progress', { answered, total: rules.length })}
-      value={answered}
-      max={rules.length}
-      color={nextRuleId ? palette.brand : palette.kept}
-    />
-  );
-  const left = t('check.left', { count: unanswered.length });
-  const footer = (
+  const submit = async (): Promise<void> => {
+    const { answers } = draftFor(userId, date, rules);
+    if (answersExactly(rules, answers)) await onSubmit(answers);
+  };
+
+  const header = (
     <>
-      {seenRuleSet !== day.ruleSet && (
-        <Banner message={t('check.rulesChanged')} onDismiss={() => setSeenRuleSet(day.ruleSet)} />
-      )}
-      <View style={styles.actions}>
-        {nextRuleId && (
-          <Button
-            kind="outline"
-            icon={LocateFixed}
-            label={left}
-            aria-label={`${left}, ${t('check.jump')}`}
-            onPress={() => jumpTo(nextRuleId)}
-            style={styles.action}
-          />
-        )}
-        <Button
-          label={t('check.submit')}
-          disabled={!!nextRuleId}
-          busy={sending}
-          onPress={() => onSubmit(answers)}
-          style={styles.action}
-        />
-      </View>
+      <RefusalNotices onlyOn={date} />
+      <Banner icon={HeartHandshake} message={t('check.honest')} />
     </>
   );
-
+  const footer = (
+    <>
+      {seenRuleSet !== ruleSet && (
+        <Banner message={t('check.rulesChanged')} onDismiss={() => setSeenRuleSet(ruleSet)} />
+      )}
+      <CheckActions sending={sending} onJump={jumpTo} onSubmit={submit} />
+    </>
+  );
   return (
-    <ScreenFrame
-      title={t('navigation.title.Check')}
-      right={<Txt aria-hidden size="lead" color="brand">{`${answered} / ${rules.length}`}</Txt>}
-      pinned={progress}
-      footer={footer}
-    >
-      <View pointerEvents={sending ? 'none' : 'auto'} style={styles.body}>
-        <RuleList
-          places={day.places}
-          answers={answers}
-          nextRuleId={nextRuleId}
-          onAnswer={onAnswer}
-          scroller={scroller}
-          header={
-            <>
-              <RefusalNotices onlyOn={day.date} />
-              <Banner icon={HeartHandshake} message={t('check.honest')} />
-            </>
-          }
-        />
-      </View>
-    </ScreenFrame>
+    <DraftProvider date={date} rules={rules}>
+      <ScreenFrame
+        title={t('navigation.title.Check')}
+        right={<AnsweredCount />}
+        pinned={<AnsweredBar />}
+        footer={footer}
+      >
+        <RuleList places={places} onAnswer={answer} scroller={scroller} header={header} />
+      </ScreenFrame>
+    </DraftProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  actions: { flexDirection: 'row', gap: gap.sm },
-  action: { flex: 1, minHeight: 56 },
-});

@@ -10,12 +10,13 @@ import { corner, gap, palette } from '@/frontend/theme';
 import { AnswerMark } from './AnswerMark';
 
 interface ChoiceProps {
+  ruleId: string;
   kept: boolean;
   chosen: boolean;
-  onPress: () => void;
+  onAnswer: (ruleId: string, kept: boolean) => void;
 }
 
-function Choice({ kept, chosen, onPress }: ChoiceProps): ReactElement {
+const Choice = memo(function Choice({ ruleId, kept, chosen, onAnswer }: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const words = t(kept ? 'check.kept' : 'check.notKept');
   const fill = kept ? palette.kept : palette.notKept;
@@ -24,7 +25,7 @@ function Choice({ kept, chosen, onPress }: ChoiceProps): ReactElement {
       role="radio"
       aria-checked={chosen}
       aria-label={`${kept ? 'O' : 'X'}, ${words}`}
-      onPress={onPress}
+      onPress={() => onAnswer(ruleId, kept)}
       style={[styles.choice, chosen && { backgroundColor: fill, borderColor: fill }]}
     >
       <AnswerMark kept={kept} color={chosen ? palette.cream : fill} />
@@ -33,7 +34,7 @@ function Choice({ kept, chosen, onPress }: ChoiceProps): ReactElement {
       </Txt>
     </Tap>
   );
-}
+});
 
 interface RuleCardProps {
   rule: AskedRule;
@@ -44,7 +45,7 @@ interface RuleCardProps {
   register: (ruleId: string, card: View | null) => void;
 }
 
-/** Memoised, so that a tap redraws two cards however long the check is. */
+/** Memoised, so that a tap redraws one card however long the check is. */
 export const RuleCard = memo(function RuleCard({
   rule,
   answer,
@@ -58,8 +59,8 @@ export const RuleCard = memo(function RuleCard({
       <ValueTag value={rule.value} />
       <Txt size="lead">{rule.text}</Txt>
       <View role="radiogroup" aria-label={rule.text} style={styles.choices}>
-        <Choice kept chosen={answer === true} onPress={() => onAnswer(rule.id, true)} />
-        <Choice kept={false} chosen={answer === false} onPress={() => onAnswer(rule.id, false)} />
+        <Choice kept chosen={answer === true} ruleId={rule.id} onAnswer={onAnswer} />
+        <Choice kept={false} chosen={answer === false} ruleId={rule.id} onAnswer={onAnswer} />
       </View>
     </View>
   );

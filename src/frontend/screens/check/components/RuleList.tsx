@@ -1,30 +1,41 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Answers, AskedPlace } from '@/domain/rules';
+import type { AskedPlace, AskedRule } from '@/domain/rules';
 import { Txt } from '@/frontend/components/common/Txt';
 import { useBodyPadding } from '@/frontend/components/layout/pageSpace';
 import { gap, palette } from '@/frontend/theme';
 import type { RuleScroller } from '../hooks/useRuleScroller';
+import { AnswersContext, ProgressContext } from './DraftProvider';
 import { RuleCard } from './RuleCard';
 
-interface RuleListProps {
-  places: AskedPlace[];
-  answers: Answers;
-  nextRuleId: string | undefined;
+interface PlaceRulesProps {
+  rules: AskedRule[];
   onAnswer: (ruleId: string, kept: boolean) => void;
+  register: RuleScroller['register'];
+}
+
+function PlaceRules({ rules, ...card }: PlaceRulesProps): ReactElement[] {
+  const answers = useContext(AnswersContext);
+  const { nextRuleId } = useContext(ProgressContext);
+  return rules.map((rule) => (
+    <RuleCard
+      key={rule.id}
+      rule={rule}
+      answer={answers[rule.id]}
+      next={rule.id === nextRuleId}
+      {...card}
+    />
+  ));
+}
+
+interface RuleListProps extends Pick<PlaceRulesProps, 'onAnswer'> {
+  places: AskedPlace[];
   scroller: RuleScroller;
   header: ReactNode;
 }
 
-export function RuleList({
-  places,
-  answers,
-  nextRuleId,
-  onAnswer,
-  scroller,
-  header,
-}: RuleListProps): ReactElement {
+export function RuleList({ places, onAnswer, scroller, header }: RuleListProps): ReactElement {
   const { scrollProps, contentRef, register } = scroller;
   const padding = useBodyPadding();
   return (
@@ -39,16 +50,7 @@ export function RuleList({
                 {name}
               </Txt>
             </View>
-            {rules.map((rule) => (
-              <RuleCard
-                key={rule.id}
-                rule={rule}
-                answer={answers[rule.id]}
-                next={rule.id === nextRuleId}
-                onAnswer={onAnswer}
-                register={register}
-              />
-            ))}
+            <PlaceRules rules={rules} onAnswer={onAnswer} register={register} />
           </Fragment>
         ))}
       </View>
