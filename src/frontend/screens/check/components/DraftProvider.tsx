@@ -1,6 +1,6 @@
 import { createContext, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import type { IsoDate } from '@/domain/dates';
-import type { Answers, AskedRule } from '@/domain/rules';
+import { answersExactly, type Answers, type AskedRule } from '@/domain/rules';
 import {
   draftKey,
   draftReducer,
@@ -36,7 +36,9 @@ export function DraftProvider({ date, rules, children }: DraftProviderProps): Re
     () => draftReducer(stored, { type: 'asked', date, rules }),
     [stored, date, rules],
   );
-  const settled = useDeferredValue(draft);
+  const deferred = useDeferredValue(draft);
+  // The last answer enables Submit, which a quick keyboard reaches straight away.
+  const settled = answersExactly(rules, draft.answers) ? draft : deferred;
   const progress = useMemo(
     () => ({
       answered: Object.keys(settled.answers).length,
