@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { delimiter, join, resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { chromiumPath } from '../../../scripts/chromium';
 import { startBackend, type Backend, type Person } from '../../support/backend';
 
 export type Language = 'ko' | 'en';
@@ -13,15 +14,6 @@ export interface OpenOptions extends BrowserContextOptions {
   path?: string;
   /** Runs before the app first loads. */
   prepare?: (page: Page) => Promise<unknown>;
-}
-
-function chromiumPath() {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)));
-  const found = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return found;
 }
 
 function webDir() {
