@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { between, inArray, sql, sum } from 'drizzle-orm';
+import { between, sql, sum } from 'drizzle-orm';
 import type { CallAnswer, ValidInput } from '@/contract';
 import { LIMITS } from '@/contract/limits';
 import { closingOn, isSchoolDay, type SchoolCalendar } from '@/domain/calendar';
 import { datesIn, lengthInDays, type IsoDate, type Period } from '@/domain/dates';
 import { holidayDataMissing } from '@/domain/holidays';
 import { classDays, closures, schools } from '../db/schema';
+import { onDates } from '../db/statements';
 import { settleSchool } from '../points/settlement';
 import { invalid } from '../refusal';
 import { own, schoolScope, updateSchool, type SchoolScope } from '../schools/scope';
@@ -53,7 +54,7 @@ export async function previewChange(
   const [held] = await scope.orm
     .select({ checks: sum(classDays.checks) })
     .from(classDays)
-    .where(own(scope, classDays, inArray(classDays.date, changing)));
+    .where(own(scope, classDays, onDates(sql.param(changing))));
   return { schoolDays: changing.length, checks: Number(held?.checks ?? 0) };
 }
 

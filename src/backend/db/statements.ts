@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Param, type Placeholder, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Orm } from './engine';
 
@@ -32,3 +32,8 @@ export function statement<Values extends Record<string, unknown>, Row = never>(
 
 /** Matches a column against a list of any length, as one parameter. */
 export const anyUuid = (ids: string[]): SQL => sql`any(${sql.param(ids)}::uuid[])`;
+
+/** Matches an ascending list of dates. The range keeps the index scan short whatever the planner guesses. */
+export const onDates = (dates: Placeholder | Param): SQL =>
+  sql`date between (${dates}::date[])[1] and (${dates}::date[])[cardinality(${dates}::date[])]
+    and date = any(${dates}::date[])`;

@@ -6,7 +6,7 @@ import { checkStatus } from '@/domain/check';
 import { datesIn, lastDays, spanCovers, type IsoDate } from '@/domain/dates';
 import { holidayDataMissing } from '@/domain/holidays';
 import { perValue, type RuleValue } from '@/domain/rules';
-import { param, statement } from '../db/statements';
+import { onDates, param, statement } from '../db/statements';
 import { standingOf } from '../people/members';
 import { homeroomOf } from '../people/present';
 import { invalid } from '../refusal';
@@ -29,7 +29,7 @@ const selectDaySums = statement<
     select date::text, coalesce(grade = ${param('grade')} and class_no = coalesce(${param('classNo')}, class_no), false) as chosen,
       sum(checks)::int as checks, sum(sum_m) as "sumM", sum(sum_r) as "sumR", sum(sum_s) as "sumS",
       sum(checks_m)::int as "checksM", sum(checks_r)::int as "checksR", sum(checks_s)::int as "checksS"
-    from class_days where school_id = ${param('schoolId')} and date = any(${param('dates')}::date[])
+    from class_days where school_id = ${param('schoolId')} and ${onDates(param('dates'))}
     group by date, chosen`,
 );
 

@@ -9,7 +9,7 @@ import {
   type Period,
 } from '@/domain/dates';
 import { figuresOf, LEAST_OTHERS_SHOWN, type GroupFigures } from '@/domain/groupScore';
-import { param, statement } from '../db/statements';
+import { onDates, param, statement } from '../db/statements';
 import type { SchoolScope } from '../schools/scope';
 
 export interface ClassKey {
@@ -54,7 +54,7 @@ const selectClassSums = statement<
   'class_sums',
   sql`
     select grade, class_no as "classNo", sum(checks)::int as checks, sum(score_sum) as "scoreSum"
-    from class_days where school_id = ${param('schoolId')} and date = any(${param('dates')}::date[])
+    from class_days where school_id = ${param('schoolId')} and ${onDates(param('dates'))}
     group by grade, class_no`,
 );
 

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { PushPayload } from '@/contract/push';
 import { deliveries, members, messages, sessions } from '../db/schema';
 import { anyUuid } from '../db/statements';
@@ -58,13 +58,14 @@ async function attemptPush(services: Services, { schoolId, ordinal }: MessageKey
       message: (await orm.select().from(messages).where(thisMessage))[0],
       recipients: await orm
         .select({ accountId: members.accountId })
-        .from(deliveries)
-        .innerJoin(
-          members,
-          and(eq(members.schoolId, deliveries.schoolId), eq(members.id, deliveries.memberId)),
-        )
+
+        .from(members)
         .where(
-          and(eq(deliveries.schoolId, schoolId), eq(deliveries.ordinal, ordinal), isActiveStudent),
+          and(
+            eq(members.schoolId, schoolId),
+            isActiveStudent,
+            sql`${members.id} = any(array(select member_id from ${deliveries} where school_id = ${schoolId} and ordinal = ${ordinal}))`,
+          ),
         ),
     }),
   );

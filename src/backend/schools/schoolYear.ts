@@ -1,26 +1,16 @@
-import { isNotNull } from 'drizzle-orm';
+import { eq, isNotNull, lt, type SQL } from 'drizzle-orm';
 import type { CallAnswer } from '@/contract';
 import type { IsoDate } from '@/domain/dates';
 import { earliestNewYear, topGrade } from '@/domain/school';
-import { members, UNSET } from '../db/schema';
+import { members, seats, UNSET } from '../db/schema';
 import { depart } from '../people/departure';
 import { activeStudents, currentSeat, type Member } from '../people/members';
 import { reseat } from '../people/seats';
+import { isHeld } from '../people/students';
 import { Refusal } from '../refusal';
 import { own, updateSchool, type SchoolScope } from './scope';
 
 const gradeOf = (student: Member): number => currentSeat(student)?.grade ?? 0;
-
-async function sortStudents(
-  scope: SchoolScope,
-): Promise<{ leaving: Member[]; movingUp: Member[] }> {
-  const students = await activeStudents(scope);
-  const top = topGrade(scope.school.level);
-  return {
-    leaving: students.filter((student) => gradeOf(student) === top),
-    movingUp: students.filter((student) => gradeOf(student) < top),
-  };
-}
 
 function blockedUntil({ school, today }: SchoolScope): IsoDate | null {
   const earliest = school.yearStartedOn && earliestNewYear(school.yearStartedOn);
@@ -30,10 +20,12 @@ function blockedUntil({ school, today }: SchoolScope): IsoDate | null {
 export async function previewSchoolYear(
   scope: SchoolScope,
 ): Promise<CallAnswer<'previewSchoolYear'>> {
-  const { leaving, movingUp } = await sortStudents(scope);
+  const top = topGrade(scope.school.level);
+  const seated = (grades: SQL): Promise<number> =>
+    scope.orm.$count(seats, own(scope, seats, isHeld, grades));
   return {
-    leaving: leaving.length,
-    movingUp: movingUp.length,
+    leaving: await seated(eq(seats.grade, top)),
+    movingUp: await seated(lt(seats.grade, top)),
     lastStartedOn: scope.school.yearStartedOn,
     blockedUntil: blockedUntil(scope),
   };
@@ -41,7 +33,10 @@ export async function previewSchoolYear(
 
 export async function startSchoolYear(scope: SchoolScope): Promise<CallAnswer<'startSchoolYear'>> {
   if (blockedUntil(scope)) throw new Refusal('too_soon');
-  const { leaving, movingUp } = await sortStudents(scope);
+  const students = await activeStudents(scope);
+  const top = topGrade(scope.school.level);
+  const leaving = students.filter((student) => gradeOf(student) === top);
+  const movingUp = students.filter((student) => gradeOf(student) < top);
   await depart(scope, leaving);
   await reseat(
     scope,
