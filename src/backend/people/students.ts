@@ -49,8 +49,14 @@ function seatNamedBy(search: string): SQL | undefined {
   return search.includes('반') ? inClass({ classNo: first }) : eq(seats.number, first);
 }
 
-const matching = (search: string): SQL | undefined =>
-  or(sql`strpos(lower(${accounts.nickname}), lower(${search})) > 0`, seatNamedBy(search));
+// As an array, so that the school is searched once whatever the planner expects it to find.
+const matching = (scope: SchoolScope, search: string): SQL | undefined =>
+  or(
+    sql`${seats.memberId} = any(array(
+      select id from members where school_id = ${scope.school.id} and status = 'active'
+        and strpos(lower((select nickname from accounts where id = members.account_id)), lower(${search})) > 0))`,
+    seatNamedBy(search),
+  );
 
 const presentStudent = (scope: SchoolScope, member: Member, nickname: string): Student => ({
   ...presentUser(scope, member, nickname),
@@ -80,7 +86,7 @@ export async function listStudents(
         seats,
         isHeld,
         inClass(query),
-        query.search ? matching(query.search) : undefined,
+        query.search ? matching(scope, query.search) : undefined,
         query.only && sql`not exists (select from ${checks} where ${checkedToday})`,
         after && sql`${order} > ${after}`,
       ),
