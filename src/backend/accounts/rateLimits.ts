@@ -25,7 +25,9 @@ export type Meter = readonly [limit: keyof typeof RATE_LIMITS, subject: string];
 const keyOf = (meter: Meter): string => fingerprint(meter.join(':'));
 
 /** One IPv6 subscriber has a whole /64 to pick addresses from. */
-export function networkOf(address: string): string {
+export function networkOf(forwarded: string): string {
+  // Some proxies add the client's port.
+  const address = forwarded.replace(/^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/, '$1$2');
   if (!ipaddr.isValid(address)) return 'unknown';
   const parsed = ipaddr.process(address);
   return parsed.toByteArray().slice(0, 8).join('.');

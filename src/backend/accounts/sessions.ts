@@ -3,9 +3,10 @@ import type { CallerKind } from '@/contract/access';
 import { addDays, type IsoDate } from '@/domain/dates';
 import type { Role } from '@/domain/school';
 import type { Orm } from '../db/engine';
+import { violates } from '../db/errors';
 import { sessions } from '../db/schema';
 import { param, statement } from '../db/statements';
-import { acrossSchools, inOwnerTransaction } from '../db/transactions';
+import { acrossSchools } from '../db/transactions';
 import { drawToken, fingerprint } from '../secrets';
 import type { Services } from '../services';
 
@@ -91,10 +92,16 @@ export function setPushToken(
   caller: Caller,
   pushToken: string | null,
 ): Promise<void> {
-  return inOwnerTransaction(engine, caller.accountId, async ({ orm }) => {
+  // No transaction: two sessions that swap tokens would each hold the row that the other needs.
+  return acrossSchools(engine, async (orm) => {
     // On a shared tablet the token follows whoever signed in last.
     if (pushToken)
       await orm.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
-    await orm.update(sessions).set({ pushToken }).where(eq(sessions.tokenHash, caller.tokenHash));
+    try {
+      await orm.update(sessions).set({ pushToken }).where(eq(sessions.tokenHash, caller.tokenHash));
+    } catch (error) {
+      // Another session took it in the same instant, which counts as being later.
+      if (!violates(error, 'sessions_pushToken_unique')) throw error;
+    }
   });
 }

@@ -11,7 +11,7 @@ import {
 } from '@/domain/groupScore';
 import { UNSET } from '../db/schema';
 import { PAGE_PROBE, pager } from '../paging';
-import { currentSeat, type Member } from '../people/members';
+import type { Member } from '../people/members';
 import { homeroomOf } from '../people/present';
 import type { MemberScope } from '../schools/scope';
 import { publicBoard, type Contender } from './board';
@@ -52,7 +52,10 @@ async function withinSchool(
       ...shownTo(scope.member, group),
     }))
     .sort(byScore);
-  const ownClass = currentSeat(scope.member) ?? homeroomOf(scope.member);
+  const ownClass =
+    scope.member.seats.findLast(
+      ({ from }) => month >= monthOf(scope.today) || monthOf(from) <= month,
+    ) ?? homeroomOf(scope.member);
   return { contenders, ownKey: ownClass ? keyOf(ownClass) : undefined };
 }
 

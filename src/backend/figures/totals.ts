@@ -59,7 +59,7 @@ const selectClassSums = statement<
 );
 
 export interface Group extends ClassKey, GroupFigures {
-  /** All of its members, if it is small enough for that to matter. */
+  /** All the students whom its figures cover, if they are few enough for that to matter. */
   someMembers: Set<string>;
 }
 
@@ -83,9 +83,10 @@ export async function groupsIn(
       scoreSum: 0,
       someMembers: new Set(),
     };
-    group.studentDays +=
-      cohort.students * countedDays(scope.calendar, [cohort], period, scope.today).length;
-    for (const memberId of cohort.someMembers) group.someMembers.add(memberId);
+    const days = countedDays(scope.calendar, [cohort], period, scope.today).length;
+    group.studentDays += cohort.students * days;
+    // Students with no counted day are not in the figures, so they hide nobody.
+    if (days > 0) for (const memberId of cohort.someMembers) group.someMembers.add(memberId);
     groups.set(groupOf(cohort), group);
   }
   for (const sums of await selectClassSums(scope.orm, {

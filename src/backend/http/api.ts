@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import { calls, type CallName } from '@/contract';
 import { SERVER_TIME_HEADER, type Call } from '@/contract/call';
 import { failureSchema } from '@/contract/failures';
+import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { Visit } from './handler';
 import { handlers } from './handlers';
@@ -43,12 +44,20 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
   });
   app.setSerializerCompiler(serializerCompiler);
 
-  // Many clients send this content type with no body, as on sign-out.
+  // Many clients name a content type with no body, as on sign-out.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
     (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
+  );
+
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(
+      text === ''
+        ? null
+        : new Refusal('invalid', { message: 'The body must be sent as application/json.' }),
+    ),
   );
 
   app.addHook('onSend', (_request, reply, _payload, done) => {

@@ -81,8 +81,20 @@ async function claim(
   }
 }
 
-export const takeSeat = (scope: SchoolScope, member: Member, choice: SeatChoice): Promise<void> =>
-  claim(scope, choice, () => reseat(scope, [{ ...choice, member }]));
+const isSameSeat = (
+  held: SeatChoice | undefined,
+  { grade, classNo, number }: SeatChoice,
+): boolean => held?.grade === grade && held.classNo === classNo && held.number === number;
+
+export async function takeSeat(
+  scope: SchoolScope,
+  member: Member,
+  choice: SeatChoice,
+): Promise<void> {
+  // Splitting a seat for nothing would keep a later correction from its earlier checks.
+  if (isSameSeat(currentSeat(member), choice)) return;
+  await claim(scope, choice, () => reseat(scope, [{ ...choice, member }]));
+}
 
 /** Rewrites the current seat from its first day, and its checks move with it. */
 export function correctSeat(scope: SchoolScope, member: Member, choice: SeatChoice): Promise<void> {
@@ -105,10 +117,10 @@ export async function pickClass(
   choice: Omit<SeatChoice, 'grade'>,
 ): Promise<void> {
   const seat = inOwnSchool(currentSeat(scope.member));
-  if (seat.classNo === choice.classNo && seat.number === choice.number) return;
-  if (seat.classNo !== UNSET)
+  const picked = { ...choice, grade: seat.grade };
+  if (seat.classNo !== UNSET && !isSameSeat(seat, picked))
     throw new Refusal('forbidden', {
       message: 'Only a teacher can change a seat once it is picked.',
     });
-  await takeSeat(scope, scope.member, { ...choice, grade: seat.grade });
+  await takeSeat(scope, scope.member, picked);
 }

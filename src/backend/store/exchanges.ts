@@ -94,17 +94,23 @@ export async function requestReward(
   const refusal = requestRefusal(reward, member.points, pending);
   if (refusal) throw new Refusal(refusal);
 
-  await orm.insert(exchanges).values({
-    schoolId: scope.school.id,
-    id,
-    ordinal: nextOrdinal(),
-    memberId: member.id,
-    rewardId,
-    rewardName,
-    cost,
-    status: 'pending',
-    createdAt: scope.now,
-  });
+  const inserted = await orm
+    .insert(exchanges)
+    .values({
+      schoolId: scope.school.id,
+      id,
+      ordinal: nextOrdinal(),
+      memberId: member.id,
+      rewardId,
+      rewardName,
+      cost,
+      status: 'pending',
+      createdAt: scope.now,
+    })
+    .onConflictDoNothing()
+    .returning({ id: exchanges.id });
+  // Another student, under their own lock, has just used this id.
+  if (inserted.length === 0) throw new Refusal('forbidden');
   await award(scope, {
     payments: [{ memberId: member.id, kind: 'exchangeHold', cause: id, amount: -cost, rewardName }],
   });
