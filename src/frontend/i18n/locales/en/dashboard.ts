@@ -13,7 +13,10 @@ export const dashboard: Translated<typeof korean> = {
   setHomeroom: 'Set your homeroom',
   setHomeroomDetail: 'See your class’s participation and who hasn’t checked.',
   changeHomeroom: 'Change homeroom',
-  figure: { rate: 'Participation', checked: 'Checked', notYet: 'Not yet' },
+  rate: 'Participation',
+  noCheck: 'There is no check today.',
+  allRequests_one: 'See {{count}} request to join',
+  allRequests_other: 'See all {{count}} requests to join',
   homeroomToday: 'Today in {{seat}}',
   unchecked: 'Not checked yet',
   allChecked: 'Everyone has checked!',
@@ -21,7 +24,6 @@ export const dashboard: Translated<typeof korean> = {
   more: 'Show more',
   setup: {
     title: 'Getting started: {{done}} of {{total}}',
-    done: 'Done',
     rules: { title: 'Set the rules', detail: 'The starter set takes one tap.' },
     calendar: {
       title: 'Enter vacations and closures',
@@ -34,13 +36,9 @@ export const dashboard: Translated<typeof korean> = {
     },
   },
   trends: {
-    title: 'Last two weeks',
-    scope: 'Figures for',
-    school: 'School',
-    participation: 'Participation',
-    values: 'Average score by value',
-    weakest: 'The weakest value is {{value}}.',
-    none: 'Nothing recorded in the last two weeks.',
+    participation: 'Participation, last two weeks',
+    values: 'Score by value, last two weeks',
+    none: 'Nothing recorded yet.',
   },
   classes: {
     title: 'Classes this month',

@@ -9,7 +9,6 @@ export const rules: Translated<typeof korean> = {
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
   off: 'Off',
-  noRulesHere: 'No rules here yet.',
   starter: {
     title: 'No rules set yet',
     detail:
@@ -26,7 +25,7 @@ export const rules: Translated<typeof korean> = {
     example: 'I walked on the right in the hallway.',
     value: 'Value',
     place: 'Place',
-    delete: 'Delete rule',
+    deleteNamed: 'Delete {{text}}',
     deleteQuestion: 'Delete this rule?',
     deleteDetail: 'Past checks keep it. To leave it out for a while, switch it off instead.',
   },

@@ -2,9 +2,8 @@ import type { Translated } from '../../Translated';
 import type { staff as korean } from '../ko/staff';
 
 export const staff: Translated<typeof korean> = {
-  requests: 'Asking to join',
-  me: 'You',
-  pending: 'Waiting',
+  asks: '{{nickname}} asks to join as a teacher',
+  me: '{{nickname}} (you)',
   homeroom: 'Homeroom: {{seat}}',
   requestsDetail:
     'An approved teacher can see every student’s records. Check by the e-mail that you know them.',

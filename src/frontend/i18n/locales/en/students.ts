@@ -26,6 +26,7 @@ export const students: Translated<typeof korean> = {
     points: 'Points',
     balance: 'Points',
     streak: 'Streak',
+    week: 'This week',
     manage: 'Manage',
     consent: 'Guardian consent',
     consentOn: 'Given on {{date}}',
@@ -41,7 +42,6 @@ export const students: Translated<typeof korean> = {
     mistakeDetail: 'Checks made in the current seat move to the new class.',
     moved: 'Moved class or number',
     movedDetail: 'Checks made so far stay with the old class.',
-    taken: 'Another student has this number. Change theirs first.',
   },
   left: {
     title: 'Mark as left',
@@ -56,7 +56,6 @@ export const students: Translated<typeof korean> = {
     detail:
       'The code sets a new password for {{nickname}}, so give it to no one else. Any earlier code stops working.',
     code: 'Reset code {{digits}}',
-    email: 'Account e-mail',
     howTo:
       'On the sign-in screen, open Forgot password and enter this e-mail and code. It works once, until {{until}}, and isn’t shown again after you close this.',
   },

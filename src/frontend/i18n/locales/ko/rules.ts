@@ -6,7 +6,6 @@ export const rules = {
   moveUp: '{{name}} 위로',
   moveDown: '{{name}} 아래로',
   off: '꺼짐',
-  noRulesHere: '아직 규칙이 없어요.',
   starter: {
     title: '아직 규칙이 없어요',
     detail:
@@ -23,7 +22,7 @@ export const rules = {
     example: '복도에서 오른쪽으로 걸었어요.',
     value: '가치',
     place: '장소',
-    delete: '규칙 삭제',
+    deleteNamed: '{{text}} 삭제',
     deleteQuestion: '이 규칙을 삭제할까요?',
     deleteDetail: '지난 체크 기록에는 그대로 남아요. 잠시만 빼려면 삭제하지 말고 꺼 두세요.',
   },

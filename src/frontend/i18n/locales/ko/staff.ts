@@ -1,7 +1,6 @@
 export const staff = {
-  requests: '가입 요청',
-  me: '나',
-  pending: '승인 대기',
+  asks: '{{nickname}} 님이 교사로 가입을 요청했어요',
+  me: '{{nickname}} (나)',
   homeroom: '{{seat}} 담임',
   requestsDetail:
     '승인하면 모든 학생의 기록을 볼 수 있어요. 아는 선생님인지 이메일로 확인해 주세요.',

@@ -23,6 +23,7 @@ export const students = {
     points: '포인트',
     balance: '포인트',
     streak: '연속 체크',
+    week: '이번 주',
     manage: '관리',
     consent: '보호자 동의',
     consentOn: '{{date}}에 동의했어요',
@@ -38,7 +39,6 @@ export const students = {
     mistakeDetail: '지금 자리에서 한 체크도 새 반으로 옮겨요.',
     moved: '반이나 번호가 바뀌었어요',
     movedDetail: '지금까지 한 체크는 예전 반에 남아요.',
-    taken: '다른 학생이 쓰고 있는 번호예요. 그 학생의 번호를 먼저 바꿔 주세요.',
   },
   left: {
     title: '전출 처리',
@@ -53,7 +53,6 @@ export const students = {
     detail:
       '이 코드로 {{nickname}} 님의 비밀번호를 새로 정할 수 있어요. 꼭 본인에게만 알려 주세요. 전에 만든 코드는 더 쓸 수 없어요.',
     code: '재설정 코드 {{digits}}',
-    email: '가입한 이메일',
     howTo:
       '로그인 화면에서 비밀번호 찾기를 열고 이 이메일과 코드를 넣어요. {{until}}까지 한 번만 쓸 수 있고, 이 창을 닫으면 다시 볼 수 없어요.',
   },

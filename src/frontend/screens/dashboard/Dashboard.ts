@@ -1,0 +1,3 @@
+import type { CallAnswer } from '@/contract';
+
+export type Dashboard = CallAnswer<'dashboard'>;
