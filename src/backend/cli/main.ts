@@ -1,9 +1,11 @@
 #!/usr/bin/env node
 import { explain } from './explain';
+import { keepHeapSmall } from './memory';
 import { runCommandLine, UsageError } from './usage';
 
 // Whatever this program writes holds children's data.
 process.umask(0o077);
+keepHeapSmall();
 
 function fail(error: unknown): never {
   console.error(explain(error));
