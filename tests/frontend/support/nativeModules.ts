@@ -84,5 +84,6 @@ vi.mock('expo-camera', () => ({
 vi.mock('expo-blur', () => ({ BlurView: 'BlurView' }));
 vi.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
 vi.mock('react-native-qrcode-svg', () => ({ default: 'QRCode' }));
-vi.mock('react-native-calendar-picker', () => ({ default: 'CalendarPicker' }));
-vi.mock('react-native-draggable-flatlist', () => ({ default: 'DraggableFlatList' }));
+vi.mock('react-native-draggable-flatlist', async () => ({
+  default: (await import('react-native')).FlatList,
+}));
