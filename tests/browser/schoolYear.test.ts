@@ -57,6 +57,8 @@ test('a school lives a whole year through the screens', { timeout: 300_000 }, as
   await founder.goto(`${web.origin}/app/home`);
   await press(founder, 'Approve Minji');
   await see(founder, 'Minji is approved');
+  await resume(minji.page);
+  await see(minji.page, 'Waiting for students');
 
   async function enrol(nickname: string, classNo: number, number: number) {
     const student = await signUp('student', nickname);
@@ -76,7 +78,11 @@ test('a school lives a whole year through the screens', { timeout: 300_000 }, as
   await see(minji.page, 'Given on Mar 8, 2027');
   await press(minji.page, 'Change grade, class or number');
   await pick(minji.page, 'Class', 1);
+  await pick(minji.page, 'Number', 8);
   await choose(minji.page, 'Entered by mistake');
+  await press(minji.page, 'Save');
+  await see(minji.page, 'Change theirs first.');
+  await pick(minji.page, 'Number', 7);
   await press(minji.page, 'Save');
   await see(minji.page, 'Grade 3, Class 1, No. 7');
 

@@ -8,6 +8,8 @@ import type { FieldTexts } from './FieldFrame';
 export interface BoundField<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Shown in place of the usual sentence when the server refuses this field. */
+  refusal?: string;
 }
 
 interface Look extends FieldTexts {
@@ -26,6 +28,7 @@ export function FormChoice<Values extends FieldValues, Output>({
   as: Field,
   control,
   name,
+  refusal,
   ...look
 }: FormChoiceProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -34,5 +37,12 @@ export function FormChoice<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const problem = error?.type === 'required' ? t('errors.notChosen') : problemText(t, error);
-  return <Field {...look} value={value} onChange={onChange} error={problem} />;
+  return (
+    <Field
+      {...look}
+      value={value}
+      onChange={onChange}
+      error={(error?.type === 'server' && refusal) || problem}
+    />
+  );
 }

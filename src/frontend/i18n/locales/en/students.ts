@@ -37,6 +37,7 @@ export const students: Translated<typeof korean> = {
   },
   seat: {
     title: 'Change grade, class or number',
+    taken: 'Another student has this number. Change theirs first.',
     reason: 'Reason',
     mistake: 'Entered by mistake',
     mistakeDetail: 'Checks made in the current seat move to the new class.',

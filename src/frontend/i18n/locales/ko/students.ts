@@ -34,6 +34,7 @@ export const students = {
   },
   seat: {
     title: '학년·반·번호 바꾸기',
+    taken: '다른 학생의 번호예요. 그 학생의 번호를 먼저 바꿔 주세요.',
     reason: '바꾸는 이유',
     mistake: '잘못 입력했어요',
     mistakeDetail: '지금 자리에서 한 체크도 새 반으로 옮겨요.',

@@ -38,7 +38,7 @@ export function SeatSheet({ student, onClose }: Closable & { student: Student })
     <Sheet open title={t('students.seat.title')} dirty={save.dirty} onClose={onClose}>
       {school && <GradeField control={save.control} name="grade" level={school.level} />}
       <ClassField control={save.control} name="classNo" />
-      <SeatNumberField control={save.control} name="number" />
+      <SeatNumberField control={save.control} name="number" refusal={t('students.seat.taken')} />
       <ChoiceChips
         label={t('students.seat.reason')}
         options={[
