@@ -23,8 +23,6 @@ type StopMode = 'fast' | 'immediate';
 export interface ThrowawayPostgres {
   /** A superuser's address, on loopback. */
   url: string;
-  /** Where pgbench and psql are. */
-  binDir: string;
   start(): Promise<void>;
   stop(mode?: StopMode): Promise<void>;
   restart(mode?: StopMode): Promise<void>;
@@ -105,7 +103,6 @@ export async function startPostgres(
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
-    binDir,
     start,
     stop,
     restart: (mode) => stop(mode).then(start),
