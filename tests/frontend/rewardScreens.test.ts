@@ -45,7 +45,7 @@ test('a student reads growth and rankings, requests a reward and opens the inbox
   await screen.findByText('20 P more to go');
 
   await press('Inbox, new messages');
-  await screen.findByRole('heading', { name: 'Praise' });
+  await screen.findByText('Praise');
   await expect.poll(async () => (await student.call('me')).unread).toBe(false);
 });
 

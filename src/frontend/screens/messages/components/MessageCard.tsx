@@ -12,7 +12,7 @@ import { useSchoolTimeZone } from '@/frontend/hooks/useSchoolToday';
 import { useFormats } from '@/frontend/i18n/format';
 import { gap } from '@/frontend/theme';
 
-export const MESSAGE_LOOKS = {
+const MESSAGE_LOOKS = {
   notice: { icon: Megaphone, tone: 'brand' },
   praise: { icon: Heart, tone: 'gold' },
 } as const;

@@ -4,7 +4,6 @@ import type * as z from 'zod';
 import type { CallInput } from '@/contract';
 import { useSnack } from '@/frontend/components/common/Snack';
 import { useCallForm, type CallForm } from '@/frontend/hooks/useCallForm';
-import { useRetryIds } from '@/frontend/hooks/useRetryIds';
 import { useGo } from '@/frontend/navigation/routes';
 
 type Address = Pick<CallInput<'sendMessage'>['body'], 'kind' | 'audience'>;
@@ -18,11 +17,10 @@ export function useMessageForm<Texts extends FieldValues & { body: string }>(
   const { t } = useTranslation();
   const go = useGo();
   const snack = useSnack();
-  const retryIds = useRetryIds();
   return useCallForm('sendMessage', {
     schema,
     defaults,
-    toInput: (texts) => ({ body: { ...texts, ...address, id: retryIds.idFor([texts, address]) } }),
+    toInput: (texts, id) => ({ body: { ...texts, ...address, id } }),
     refreshes: ['inbox', 'listStudents'],
     onDone({ recipients }) {
       snack(t('messages.sent', { count: recipients }));
