@@ -74,7 +74,7 @@ vi.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Asia/Seoul' }],
 }));
 vi.mock('expo-constants', () => ({
-  default: { expoConfig: { version: '1.0.0', extra: { apiUrl: 'http://127.0.0.1' } } },
+  default: { expoConfig: { version: '1.0.0', extra: { apiUrl: 'https://127.0.0.1' } } },
 }));
 vi.mock('expo-clipboard', () => ({ setStringAsync: vi.fn(async () => true) }));
 vi.mock('expo-camera', () => ({
