@@ -105,7 +105,7 @@ test('with a check unsent, leaving is held back and signing out says by when to 
 
   await press(page, 'Sign out');
   await press(sheet(page), 'Sign out');
-  await see(page, '11:59 pm on Tuesday, March 9');
+  await see(page, '11:59 PM on Tuesday, March 9');
   await press(page, 'Sign out anyway');
   await button(page, 'Start as student').waitFor();
 });

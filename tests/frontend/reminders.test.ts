@@ -1,6 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expect, test } from 'vitest';
-import { changePreferences } from '@/frontend/application/preferences';
 import { signOut } from '@/frontend/application/signOut';
 import { clockOffset } from '@/frontend/services/serverClock';
 import { checkFromHome, openApp, press, resumeApp } from './support/app';
@@ -73,13 +72,18 @@ test('a school with no rules gets no reminders', async () => {
   expect(plannedDates()).toEqual([]);
 });
 
-test('the toggle clears the reminders and the server’s token, and brings them back', async () => {
-  const { student } = await openWithReminders();
+test('the switch in Settings clears the reminders and the server’s token, and brings them back', async () => {
+  await openWithReminders();
   await waitFor(() => expect(tokensSent()).toEqual([expect.stringMatching(/^local:/)]));
-  act(() => changePreferences(student.id, { notifications: false }));
+  await press('Settings');
+  const flip = async (checked: boolean) =>
+    fireEvent.press(await screen.findByRole('switch', { name: /^Notifications/, checked }));
+
+  await flip(true);
   await waitFor(() => expect([plannedDates(), tokensSent().at(-1)]).toEqual([[], null]));
-  act(() => changePreferences(student.id, { notifications: true }));
+  await flip(false);
   await waitFor(() => expect(plannedDates()).toHaveLength(30));
+  await waitFor(() => expect(tokensSent().at(-1)).toMatch(/^local:/));
 });
 
 test('signing out clears the reminders', async () => {

@@ -19,6 +19,11 @@ test('English fills in the same values as Korean', () => {
     expect(blanks(english.get(key)!), key).toEqual(blanks(korean));
 });
 
+test('Korean adds no title to a teacher’s nickname, which usually ends in one', () => {
+  for (const [key, text] of flatten({ staff: ko.staff, reset: ko.students.reset }))
+    expect(text, key).not.toMatch(/{{nickname}} (선생)?님/);
+});
+
 test('dates keep their day, and instants take the school’s zone', () => {
   const korean = formatsFor('ko', i18n.getFixedT('ko'));
   const english = formatsFor('en', i18n.getFixedT('en'));

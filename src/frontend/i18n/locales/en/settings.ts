@@ -15,7 +15,7 @@ export const settings: Translated<typeof korean> = {
   language: { title: 'Language', system: 'Device language', ko: '한국어', en: 'English' },
   notifications: {
     title: 'Notifications',
-    student: 'The 4 pm reminder and new messages',
+    student: 'The 4 PM reminder and new messages',
     web: 'Notifications arrive in the phone app.',
   },
   password: {
@@ -39,7 +39,7 @@ export const settings: Translated<typeof korean> = {
     question: 'Sign out?',
     detail: 'You’ll need your e-mail and password to sign in again.',
     queuedTitle: 'A check hasn’t been sent yet',
-    queued: 'To get its points, sign in again on this device by 11:59 pm on {{day}}.',
+    queued: 'To get its points, sign in again on this device by 11:59 PM on {{day}}.',
     anyway: 'Sign out anyway',
   },
   remove: {

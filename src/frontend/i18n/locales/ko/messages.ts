@@ -8,7 +8,7 @@ export const messages = {
     empty: '아직 소식이 없어요',
     emptyFor: {
       student: '선생님이 보낸 공지와 칭찬이 여기에 모여요.',
-      staff: '가운데 메뉴에서 공지나 칭찬을 보내면 여기에 모여요.',
+      staff: '아래 가운데의 메뉴에서 공지나 칭찬을 보내면 여기에 모여요.',
     },
   },
   praise: {

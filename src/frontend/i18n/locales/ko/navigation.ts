@@ -3,8 +3,8 @@ export const navigation = {
   title: {
     Welcome: '시작하기',
     Account: '로그인',
-    ForgotPassword: '비밀번호 찾기',
-    JoinSchool: '학교 들어가기',
+    ForgotPassword: '비밀번호 재설정',
+    JoinSchool: '학교에 들어가기',
     RegisterSchool: '새 학교 등록',
     Waiting: '승인 대기',
     PickClass: '새 반 고르기',

@@ -7,7 +7,7 @@ export const schoolYear = {
   effect: {
     leave: {
       title: '{{grade}}학년은 학교를 떠나요',
-      detail: '기다리던 교환 신청은 취소하고 포인트를 돌려줘요.',
+      detail: '기다리던 보상 신청은 취소하고 포인트를 돌려줘요.',
     },
     pick: {
       title: '나머지 학생은 새 반을 골라요',
@@ -19,7 +19,7 @@ export const schoolYear = {
       detail: '규칙, 상점, 학교 달력도 바뀌지 않아요.',
     },
   },
-  lastStarted: '지난 학년도는 {{date}}에 시작했어요.',
+  lastStarted: '이번 학년도는 {{date}}에 시작했어요.',
   blocked: '6개월이 지난 {{date}}부터 다시 시작할 수 있어요.',
   start: '새 학년도 시작',
   question: '새 학년도를 시작할까요?',

@@ -4,10 +4,10 @@ export const settings = {
   account: '계정',
   editNickname: '별명 바꾸기',
   homeroom: {
-    title: '담임 학급',
+    title: '담임 반',
     none: '없음',
     detail: '홈과 학생 목록에서 이 반을 먼저 보여 줘요.',
-    clear: '담임 학급 없음',
+    clear: '담임 반 없음',
   },
   language: { title: '언어', system: '기기 언어', ko: '한국어', en: 'English' },
   notifications: {
