@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { palette } from '@/frontend/theme';
 import type { Routes, TabRoutes } from './routes';
 
-export const Stack = createNativeStackNavigator<Routes>();
+export const RouteStack = createNativeStackNavigator<Routes>();
 export const rootNavigation = createNavigationContainerRef<Routes>();
 
 type TitledRoute = keyof Routes | keyof TabRoutes;
@@ -50,9 +50,9 @@ export function RouteHost({ paths, first, opening, children }: RouteHostProps): 
       initialState={opening && { routes: opening.map((name) => ({ name })) }}
       documentTitle={{ formatter: (_, route) => titleOf(route?.name ?? first) }}
     >
-      <Stack.Navigator initialRouteName={first} screenOptions={screenOptions}>
+      <RouteStack.Navigator initialRouteName={first} screenOptions={screenOptions}>
         {children}
-      </Stack.Navigator>
+      </RouteStack.Navigator>
     </NavigationContainer>
   );
 }

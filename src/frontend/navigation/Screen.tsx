@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { HeaderPill } from '@/frontend/components/layout/HeaderPill';
-import { Page, type PageProps } from '@/frontend/components/layout/Page';
+import { ScrollPage, type ScrollPageProps } from '@/frontend/components/layout/ScrollPage';
 import { PageFrame, type PageFrameProps } from '@/frontend/components/layout/PageFrame';
 import { useMe } from '@/frontend/hooks/useMe';
 import { useGo } from './routes';
@@ -26,8 +26,8 @@ function useRouteFrame(): Partial<PageFrameProps> {
 }
 
 /** A scrolling page wired to its route: a tab gets its icon, the bell and the gear; any other, a way back. */
-export function Screen(page: PageProps): ReactElement {
-  return <Page {...useRouteFrame()} {...page} />;
+export function Screen(page: ScrollPageProps): ReactElement {
+  return <ScrollPage {...useRouteFrame()} {...page} />;
 }
 
 /** As `Screen`, for a body that does its own scrolling, such as a list. */

@@ -16,10 +16,10 @@ import { RulesScreen } from '@/frontend/screens/rules/RulesScreen';
 import { SchoolCodeScreen } from '@/frontend/screens/schoolCode/SchoolCodeScreen';
 import { SchoolYearScreen } from '@/frontend/screens/schoolYear/SchoolYearScreen';
 import { PrivacyScreen } from '@/frontend/screens/settings/PrivacyScreen';
-import { SettingsScreen } from '@/frontend/screens/settings/SettingsScreen';
+import { PreferencesScreen } from '@/frontend/screens/settings/PreferencesScreen';
 import { StaffScreen } from '@/frontend/screens/staff/StaffScreen';
 import { StudentDetailScreen } from '@/frontend/screens/students/StudentDetailScreen';
-import { RouteHost, Stack } from './RouteHost';
+import { RouteHost, RouteStack } from './RouteHost';
 import type { Routes } from './routes';
 import { slideIn } from './SlideIn';
 import { StaffTabs } from './StaffTabs';
@@ -78,43 +78,43 @@ const StageRoutes = memo(function StageRoutes({
 }: StageRoutesProps): ReactElement {
   return (
     <RouteHost paths={paths} first={FIRST[stage]} opening={opening}>
-      {stage === 'unjoined' && <Stack.Screen name="JoinSchool" component={JoinSchoolScreen} />}
+      {stage === 'unjoined' && <RouteStack.Screen name="JoinSchool" component={JoinSchoolScreen} />}
       {stage === 'unjoined' && role !== 'student' && (
-        <Stack.Screen name="RegisterSchool" component={RegisterSchoolScreen} />
+        <RouteStack.Screen name="RegisterSchool" component={RegisterSchoolScreen} />
       )}
-      {stage === 'pending' && <Stack.Screen name="Waiting" component={WaitingScreen} />}
-      {stage === 'classless' && <Stack.Screen name="PickClass" component={PickClassScreen} />}
+      {stage === 'pending' && <RouteStack.Screen name="Waiting" component={WaitingScreen} />}
+      {stage === 'classless' && <RouteStack.Screen name="PickClass" component={PickClassScreen} />}
       {stage === 'student' && (
         <>
-          <Stack.Screen name="Tabs" component={StudentTabs} />
-          <Stack.Screen name="Check" component={CheckScreen} />
-          <Stack.Screen name="Points" component={PointsScreen} />
+          <RouteStack.Screen name="Tabs" component={StudentTabs} />
+          <RouteStack.Screen name="Check" component={CheckScreen} />
+          <RouteStack.Screen name="Points" component={PointsScreen} />
         </>
       )}
       {stage === 'staff' && (
         <>
-          <Stack.Screen name="Tabs" component={StaffTabs} />
-          <Stack.Screen name="StudentDetail" component={StudentDetailScreen} />
-          <Stack.Screen name="Praise" component={PraiseScreen} />
-          <Stack.Screen name="Notice" component={NoticeScreen} />
-          <Stack.Screen name="SchoolCode" component={SchoolCodeScreen} />
-          <Stack.Screen name="Staff" component={StaffScreen} />
+          <RouteStack.Screen name="Tabs" component={StaffTabs} />
+          <RouteStack.Screen name="StudentDetail" component={StudentDetailScreen} />
+          <RouteStack.Screen name="Praise" component={PraiseScreen} />
+          <RouteStack.Screen name="Notice" component={NoticeScreen} />
+          <RouteStack.Screen name="SchoolCode" component={SchoolCodeScreen} />
+          <RouteStack.Screen name="Staff" component={StaffScreen} />
         </>
       )}
       {stage === 'staff' && role === 'admin' && (
         <>
-          <Stack.Screen name="Rules" component={RulesScreen} />
-          <Stack.Screen name="SchoolYear" component={SchoolYearScreen} />
+          <RouteStack.Screen name="Rules" component={RulesScreen} />
+          <RouteStack.Screen name="SchoolYear" component={SchoolYearScreen} />
         </>
       )}
       {FIRST[stage] === 'Tabs' && (
         <>
-          <Stack.Screen name="Inbox" component={InboxScreen} {...overlay} />
-          <Stack.Screen name="Calendar" component={CalendarScreen} />
+          <RouteStack.Screen name="Inbox" component={InboxScreen} {...overlay} />
+          <RouteStack.Screen name="Calendar" component={CalendarScreen} />
         </>
       )}
-      <Stack.Screen name="Settings" component={SettingsScreen} {...overlay} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <RouteStack.Screen name="Settings" component={PreferencesScreen} {...overlay} />
+      <RouteStack.Screen name="Privacy" component={PrivacyScreen} />
     </RouteHost>
   );
 });

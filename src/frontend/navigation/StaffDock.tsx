@@ -96,7 +96,13 @@ export function StaffDock({ bar }: { bar: BottomTabBarProps }): ReactElement {
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: gap.row },
-  menu: { flexGrow: 0, width: 260, borderRadius: corner.card, ...depth.floating },
+  menu: {
+    flexGrow: 0,
+    minWidth: 260,
+    maxWidth: '90%',
+    borderRadius: corner.card,
+    ...depth.floating,
+  },
   close: {
     width: frame.dockButton,
     height: frame.dockButton,

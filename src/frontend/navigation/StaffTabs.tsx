@@ -4,15 +4,15 @@ import { RankingsScreen } from '@/frontend/screens/rankings/RankingsScreen';
 import { StoreAdminScreen } from '@/frontend/screens/store/StoreAdminScreen';
 import { StudentsScreen } from '@/frontend/screens/students/StudentsScreen';
 import { StaffDock } from './StaffDock';
-import { Tab, TabHost } from './TabHost';
+import { TabDeck, TabHost } from './TabHost';
 
 export function StaffTabs(): ReactElement {
   return (
     <TabHost dock={(bar) => <StaffDock bar={bar} />}>
-      <Tab.Screen name="Home" component={DashboardScreen} />
-      <Tab.Screen name="Students" component={StudentsScreen} />
-      <Tab.Screen name="Rankings" component={RankingsScreen} />
-      <Tab.Screen name="Store" component={StoreAdminScreen} />
+      <TabDeck.Screen name="Home" component={DashboardScreen} />
+      <TabDeck.Screen name="Students" component={StudentsScreen} />
+      <TabDeck.Screen name="Rankings" component={RankingsScreen} />
+      <TabDeck.Screen name="Store" component={StoreAdminScreen} />
     </TabHost>
   );
 }

@@ -2,11 +2,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GrowthScreen } from '@/frontend/screens/growth/GrowthScreen';
-import { HomeScreen } from '@/frontend/screens/home/HomeScreen';
+import { StudentHomeScreen } from '@/frontend/screens/home/StudentHomeScreen';
 import { RankingsScreen } from '@/frontend/screens/rankings/RankingsScreen';
 import { StoreScreen } from '@/frontend/screens/store/StoreScreen';
 import { useGo } from './routes';
-import { RouteDock, Tab, TabHost } from './TabHost';
+import { RouteDock, TabDeck, TabHost } from './TabHost';
 
 export function StudentTabs(): ReactElement {
   const { t } = useTranslation();
@@ -18,10 +18,10 @@ export function StudentTabs(): ReactElement {
   };
   return (
     <TabHost dock={(bar) => <RouteDock bar={bar} center={center} />}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Growth" component={GrowthScreen} />
-      <Tab.Screen name="Rankings" component={RankingsScreen} />
-      <Tab.Screen name="Store" component={StoreScreen} />
+      <TabDeck.Screen name="Home" component={StudentHomeScreen} />
+      <TabDeck.Screen name="Growth" component={GrowthScreen} />
+      <TabDeck.Screen name="Rankings" component={RankingsScreen} />
+      <TabDeck.Screen name="Store" component={StoreScreen} />
     </TabHost>
   );
 }

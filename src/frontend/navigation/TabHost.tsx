@@ -5,7 +5,7 @@ import { Dock } from '@/frontend/components/layout/Dock';
 import type { TabRoutes } from './routes';
 import { isTab, TAB_ICONS } from './tabIcons';
 
-export const Tab = createBottomTabNavigator<TabRoutes>();
+export const TabDeck = createBottomTabNavigator<TabRoutes>();
 
 interface RouteDockProps extends Pick<ComponentProps<typeof Dock>, 'center'> {
   bar: BottomTabBarProps;
@@ -31,13 +31,13 @@ const screenOptions = { headerShown: false, freezeOnBlur: true };
 
 export function TabHost({ dock, children }: TabHostProps): ReactElement {
   return (
-    <Tab.Navigator
+    <TabDeck.Navigator
       detachInactiveScreens
       backBehavior="history"
       screenOptions={screenOptions}
       tabBar={dock}
     >
       {children}
-    </Tab.Navigator>
+    </TabDeck.Navigator>
   );
 }

@@ -3,3 +3,4 @@ export { brandGradient, depth, palette, valuePalette } from './palette';
 export { typeface } from './typeface';
 export { typeScale } from './typeScale';
 export { nativeDriver, useCalmMotion } from './useCalmMotion';
+export { useLargeText } from './useLargeText';

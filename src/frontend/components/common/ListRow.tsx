@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { corner, gap, palette } from '@/frontend/theme';
+import { corner, gap, palette, useLargeText } from '@/frontend/theme';
 import { cardSurface } from './Card';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -35,6 +35,17 @@ export function RowContent({
   trailing,
   danger,
 }: RowContentProps): ReactElement {
+  const stacked = useLargeText();
+  const end = (
+    <>
+      {!!value && (
+        <Txt color="inkSoft" style={!stacked && styles.value}>
+          {value}
+        </Txt>
+      )}
+      {trailing}
+    </>
+  );
   return (
     <>
       {Icon && <Icon aria-hidden size={22} color={danger ? palette.danger : palette.brand} />}
@@ -48,13 +59,9 @@ export function RowContent({
             {detail}
           </Txt>
         )}
+        {stacked && (!!value || !!trailing) && <View style={styles.below}>{end}</View>}
       </View>
-      {!!value && (
-        <Txt color="inkSoft" style={styles.value}>
-          {value}
-        </Txt>
-      )}
-      {trailing}
+      {!stacked && end}
     </>
   );
 }
@@ -103,6 +110,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '35%', textAlign: 'right' },
+  below: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm, marginTop: gap.xs },
   divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
 });
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { corner, frame, gap, palette } from '@/frontend/theme';
+import { corner, frame, gap, palette, useLargeText } from '@/frontend/theme';
 import type { ChoiceProps } from './Choice';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -14,6 +14,8 @@ export function PillSwitch<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const [width, setWidth] = useState(0);
+  // Under large text the tabs wrap, and the chosen one is filled in place of the sliding pill.
+  const wrapping = useLargeText();
   const selected = options.findIndex((option) => option.value === value);
   const position = useGlide(selected);
   const translateX = position.interpolate({
@@ -26,10 +28,10 @@ export function PillSwitch<Value>({
       <View
         role="tablist"
         aria-label={label}
-        style={styles.tabs}
+        style={[styles.tabs, wrapping && styles.wrapping]}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        {selected >= 0 && (
+        {selected >= 0 && !wrapping && (
           <Animated.View
             style={[
               styles.pill,
@@ -43,7 +45,11 @@ export function PillSwitch<Value>({
             role="tab"
             aria-selected={index === selected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[
+              styles.tab,
+              wrapping ? styles.ownWidth : styles.equalWidth,
+              wrapping && index === selected && styles.chosen,
+            ]}
           >
             <Txt
               size="strong"
@@ -70,8 +76,11 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     backgroundColor: palette.brand,
   },
+  wrapping: { flexWrap: 'wrap' },
+  equalWidth: { flex: 1 },
+  ownWidth: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: gap.xs },
+  chosen: { backgroundColor: palette.brand },
   tab: {
-    flex: 1,
     minHeight: frame.target,
     justifyContent: 'center',
     paddingVertical: gap.xs,

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, frame, gap, motion, palette } from '@/frontend/theme';
-import { Button } from './Button';
+import { DiscardQuestion } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
@@ -80,15 +80,7 @@ function OpenSheet({ title, onClose, dirty, children }: Omit<SheetProps, 'open'>
                     />
                   </View>
                   {asking && (
-                    <View role="alert" style={styles.body}>
-                      <Txt>{t('common.discard.detail')}</Txt>
-                      <Button label={t('common.discard.keep')} onPress={() => setAsking(false)} />
-                      <Button
-                        kind="dangerOutline"
-                        label={t('common.discard.confirm')}
-                        onPress={onClose}
-                      />
-                    </View>
+                    <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} />
                   )}
                   <View style={[styles.body, asking && styles.hidden]}>{children}</View>
                 </View>

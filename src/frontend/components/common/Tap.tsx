@@ -1,9 +1,10 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { motion, useCalmMotion } from '@/frontend/theme';
@@ -12,6 +13,7 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   /** When this returns a promise, further presses are ignored until it settles. */
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
   children?: ReactNode;
 }
 

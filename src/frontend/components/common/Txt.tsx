@@ -25,11 +25,19 @@ export function Txt({
       lineBreakStrategyIOS="hangul-word"
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[typeScale[size], { color: palette[color] }, center && styles.center, style]}
+      style={[
+        styles.text,
+        typeScale[size],
+        { color: palette[color] },
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // As on a phone: without this a browser lets one long word push its row off the screen.
+  text: { minWidth: 0 },
   center: { textAlign: 'center' },
 });

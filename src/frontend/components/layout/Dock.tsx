@@ -24,7 +24,7 @@ interface DockProps {
   center: DockAction & { expanded?: boolean };
 }
 
-function Tab({ label, icon: Icon, active, onPress }: DockTab): ReactElement {
+function DockItem({ label, icon: Icon, active, onPress }: DockTab): ReactElement {
   const ink = active ? 'brand' : 'inkSoft';
   return (
     <Tap
@@ -50,7 +50,7 @@ export function Dock({
   center: { icon: Icon, label, expanded, onPress },
 }: DockProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const drawn = tabs.map((tab) => <Tab key={tab.label} {...tab} />);
+  const drawn = tabs.map((tab) => <DockItem key={tab.label} {...tab} />);
   return (
     <View role="navigation" style={[styles.dock, styles.corners, { paddingBottom: insets.bottom }]}>
       <Frost style={styles.corners} />

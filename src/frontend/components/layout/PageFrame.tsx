@@ -5,6 +5,7 @@ import { frame, gap, palette } from '@/frontend/theme';
 import { Frost } from './Frost';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { ColumnWidth, CoveredFoot, useSidePadding } from './pageSpace';
+import { revealFocus } from './revealFocus';
 
 export interface PageFrameProps extends PageHeaderProps {
   /** Set on the screens that the tab bar floats over. */
@@ -42,6 +43,7 @@ export function PageFrame({
       </ColumnWidth>
       {!!footer && (
         <View
+          onLayout={revealFocus}
           style={[styles.footer, { paddingHorizontal: side, paddingBottom: covered + gap.row }]}
         >
           <Frost />

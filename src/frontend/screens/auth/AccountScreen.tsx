@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calls } from '@/contract';
+import { DiscardQuestion } from '@/frontend/components/common/DiscardQuestion';
 import { PillSwitch } from '@/frontend/components/common/PillSwitch';
 import { EntryPage, FrostedCard } from '@/frontend/components/layout/EntryPage';
 import { useGo, useParams } from '@/frontend/navigation/routes';
+import { useHeldExit } from '@/frontend/navigation/useHeldExit';
 import { ConsentStep } from './components/ConsentStep';
 import { SignInForm } from './components/SignInForm';
 import { SignUpForm } from './components/SignUpForm';
@@ -26,8 +28,18 @@ export function AccountScreen(): ReactElement {
   // Held here, so that switching between the forms loses nothing.
   const signUp = useSignUp(role, stay);
   const signIn = useSignIn(stay);
+  const exit = useHeldExit(signUp.dirty && !signUp.consenting);
 
   if (signUp.consenting) return <ConsentStep signUp={signUp} />;
+  if (exit.asking) {
+    return (
+      <EntryPage title={t('common.discard.title')} onBack={exit.stay}>
+        <FrostedCard>
+          <DiscardQuestion onKeep={exit.stay} onDiscard={exit.leave} />
+        </FrostedCard>
+      </EntryPage>
+    );
+  }
 
   const switchTo = (next: typeof mode): void => {
     if (next === 'signIn' && !signIn.form.getValues('email'))

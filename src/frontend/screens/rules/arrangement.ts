@@ -11,7 +11,7 @@ interface Identified {
   id: string;
 }
 
-export const idsOf = (items: readonly Identified[]): string[] => items.map(({ id }) => id);
+const idsOf = (items: readonly Identified[]): string[] => items.map(({ id }) => id);
 
 export function idsAfterMove(items: readonly Identified[], from: number, to: number): string[] {
   const ids = idsOf(items);

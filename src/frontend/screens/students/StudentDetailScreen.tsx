@@ -5,7 +5,7 @@ import { refreshCalls } from '@/frontend/application/queries';
 import { Loaded } from '@/frontend/components/calls/Loaded';
 import { PillSwitch } from '@/frontend/components/common/PillSwitch';
 import { NothingHere } from '@/frontend/components/common/Placeholder';
-import { ScrollBody } from '@/frontend/components/layout/Page';
+import { ScrollBody } from '@/frontend/components/layout/ScrollPage';
 import { useCall } from '@/frontend/hooks/useCall';
 import { useGo, useParams } from '@/frontend/navigation/routes';
 import { Screen, ScreenFrame } from '@/frontend/navigation/Screen';

@@ -6,7 +6,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Reward } from '@/contract/calls/store';
 import type { RewardKind } from '@/domain/store';
 import { Card } from '@/frontend/components/common/Card';
@@ -38,13 +38,14 @@ export function RewardCard({
 }: RewardCardProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { fontScale } = useWindowDimensions();
   const left =
     stock === null
       ? t('store.unlimited')
       : t(stock > 0 ? 'store.left' : 'store.soldOut', { stock: formats.number(stock) });
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.about}>
+      <View accessible style={[styles.about, { flexBasis: 190 * fontScale }]}>
         <IconDisc icon={KIND_ICONS[kind]} tone={stock === 0 ? 'neutral' : 'gold'} size={48} />
         <View style={styles.texts}>
           <Txt size="strong">{name}</Txt>
@@ -70,7 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: gap.sm,
   },
-  about: { flexGrow: 1, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: gap.row },
+  about: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: gap.row },
   texts: { flex: 1, gap: 2 },
   actions: { maxWidth: '100%', flexDirection: 'row' },
 });

@@ -40,7 +40,7 @@ const SHEETS = {
   remove: DeleteAccountSheet,
 };
 
-export function SettingsScreen(): ReactElement {
+export function PreferencesScreen(): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const go = useGo();

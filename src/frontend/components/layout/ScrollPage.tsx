@@ -11,7 +11,7 @@ interface ScrollBodyProps {
   children?: ReactNode;
 }
 
-export type PageProps = PageFrameProps & ScrollBodyProps;
+export type ScrollPageProps = PageFrameProps & ScrollBodyProps;
 
 export function ScrollBody({ onRefresh, scrollRef, children }: ScrollBodyProps): ReactElement {
   const scrolling = useScrollBody(onRefresh);
@@ -24,7 +24,12 @@ export function ScrollBody({ onRefresh, scrollRef, children }: ScrollBodyProps):
 }
 
 /** A page whose children scroll, 16 apart. */
-export function Page({ onRefresh, scrollRef, children, ...page }: PageProps): ReactElement {
+export function ScrollPage({
+  onRefresh,
+  scrollRef,
+  children,
+  ...page
+}: ScrollPageProps): ReactElement {
   return (
     <PageFrame {...page}>
       <ScrollBody onRefresh={onRefresh} scrollRef={scrollRef}>

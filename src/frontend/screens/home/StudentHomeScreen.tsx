@@ -19,7 +19,7 @@ import { TodayHero } from './components/TodayHero';
 import { WaitingPoints } from './components/WaitingPoints';
 import { WeekStrip } from './components/WeekStrip';
 
-export function HomeScreen(): ReactElement {
+export function StudentHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const online = useOnline();
