@@ -17,7 +17,7 @@ import { SignedInRoutes } from './SignedInRoutes';
 
 const POLL_MS = 15_000;
 
-// A session can outlive its cache, as when an iPhone's keychain survives a reinstall.
+// A session can outlive its cache, as when the saved copy is damaged.
 function AwaitingMe({ read }: { read: Read<unknown> }): ReactElement {
   const { t } = useTranslation();
   return (

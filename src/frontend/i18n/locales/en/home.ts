@@ -27,7 +27,7 @@ export const home: Translated<typeof korean> = {
       upcoming: 'Soon',
       missed: 'Missed',
       closed: 'Day off',
-      notJoined: 'Not joined',
+      notJoined: 'Not\njoined',
     },
     withinReach_one: '{{count}} more day to {{bonus}}',
     withinReach_other: '{{count}} more days to {{bonus}}',
