@@ -55,7 +55,7 @@ export function RadarChart({ label, series }: RadarChartProps): ReactElement {
   });
 
   const axisLabel = (value: RuleValue): ReactElement => (
-    <View style={styles.axisLabel}>
+    <View style={[styles.axisLabel, value === 'S' && styles.atRight]}>
       <ValueTag value={value} />
       {series.map(({ name, values }) => (
         <Txt key={name} size={series.length > 1 ? 'small' : 'lead'} center>
@@ -115,6 +115,8 @@ export function RadarChart({ label, series }: RadarChartProps): ReactElement {
 const styles = StyleSheet.create({
   chart: { alignItems: 'center', gap: gap.xs },
   axisLabel: { flexShrink: 1, minWidth: 110, alignItems: 'center', gap: 2 },
+  // Stays by its own corner when large text puts it on a second line.
+  atRight: { marginLeft: 'auto' },
   base: {
     width: '100%',
     maxWidth: 300,

@@ -3,17 +3,11 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/contract/limits';
 import { topGrade, type SchoolLevel } from '@/domain/school';
-import type { Choice } from './Choice';
 import { ChoiceChips } from './ChoiceChips';
 import { FormChoice, type BoundField } from './FormChoice';
 import { PickerField } from './PickerField';
 
 const upTo = (last: number): number[] => Array.from({ length: last }, (_, index) => index + 1);
-const numbered = (last: number): Choice<number>[] =>
-  upTo(last).map((value) => ({ value, label: String(value) }));
-
-const CLASSES = numbered(LIMITS.classNo);
-const SEAT_NUMBERS = numbered(LIMITS.seatNumber);
 
 export function GradeField<Values extends FieldValues, Output>({
   level,
@@ -35,32 +29,27 @@ export function GradeField<Values extends FieldValues, Output>({
   );
 }
 
-export function ClassField<Values extends FieldValues, Output>(
+type SeatField = <Values extends FieldValues, Output>(
   field: BoundField<Values, Output>,
-): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <FormChoice
-      {...field}
-      as={PickerField}
-      label={t('common.seat.classLabel')}
-      options={CLASSES}
-      columns={5}
-    />
-  );
+) => ReactElement;
+
+function numberField(label: 'classLabel' | 'numberLabel', last: number): SeatField {
+  const options = upTo(last).map((value) => ({ value, label: String(value) }));
+  return function NumberField<Values extends FieldValues, Output>(
+    field: BoundField<Values, Output>,
+  ): ReactElement {
+    const { t } = useTranslation();
+    return (
+      <FormChoice
+        {...field}
+        as={PickerField}
+        label={t(`common.seat.${label}`)}
+        options={options}
+        columns={5}
+      />
+    );
+  };
 }
 
-export function SeatNumberField<Values extends FieldValues, Output>(
-  field: BoundField<Values, Output>,
-): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <FormChoice
-      {...field}
-      as={PickerField}
-      label={t('common.seat.numberLabel')}
-      options={SEAT_NUMBERS}
-      columns={5}
-    />
-  );
-}
+export const ClassField = numberField('classLabel', LIMITS.classNo);
+export const SeatNumberField = numberField('numberLabel', LIMITS.seatNumber);

@@ -1,21 +1,12 @@
-import Heart from 'lucide-react-native/icons/heart';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Message } from '@/contract/calls/messages';
 import { Card } from '@/frontend/components/common/Card';
-import { IconDisc } from '@/frontend/components/common/IconDisc';
 import { Tag } from '@/frontend/components/common/Tag';
 import { Txt } from '@/frontend/components/common/Txt';
 import { useSchoolTimeZone } from '@/frontend/hooks/useSchoolToday';
 import { useFormats } from '@/frontend/i18n/format';
-import { gap } from '@/frontend/theme';
-
-const MESSAGE_LOOKS = {
-  notice: { icon: Megaphone, tone: 'brand' },
-  praise: { icon: Heart, tone: 'gold' },
-} as const;
+import { MessageHeading } from './MessageHeading';
 
 export function MessageCard({
   message,
@@ -34,18 +25,14 @@ export function MessageCard({
   ];
   return (
     <Card role="article">
-      <View style={styles.heading}>
-        <IconDisc {...MESSAGE_LOOKS[kind]} />
-        <View style={styles.texts}>
-          <Txt heading={2} size="strong">
-            {title ?? t(`messages.kind.${kind}`)}
-          </Txt>
-          <Txt size="small" color="inkSoft">
-            {sender ?? t('messages.inbox.formerSender')} · {formats.instant(createdAt, timeZone)}
-          </Txt>
-        </View>
-        {isNew && <Tag tone="gold" label={t('messages.inbox.new')} />}
-      </View>
+      <MessageHeading kind={kind} flag={isNew && t('messages.inbox.new')}>
+        <Txt heading={2} size="strong">
+          {title ?? t(`messages.kind.${kind}`)}
+        </Txt>
+        <Txt size="small" color="inkSoft">
+          {sender ?? t('messages.inbox.formerSender')} · {formats.instant(createdAt, timeZone)}
+        </Txt>
+      </MessageHeading>
       <Txt selectable>{body}</Txt>
       {audience && (
         <Tag
@@ -56,8 +43,3 @@ export function MessageCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: gap.row },
-  texts: { flex: 1, gap: 2 },
-});
