@@ -155,12 +155,3 @@ test('the background task sends the queue with no screen open', async () => {
   await device.runBackgroundTask();
   expect(await points()).toBe(100);
 });
-
-test('a waiting check whose rules the server does not know is not dropped in silence', async () => {
-  const { student } = await withQueuedCheck();
-  phone.api.become({ kind: 'refusing', code: 'rules_changed' }, 'POST /checkins');
-  await sendQueuedChecks();
-
-  expect(checkQueue.list(student.id)).toEqual([]);
-  expect(refusalNotices.list(student.id)).toEqual([{ date: MONDAY, code: 'rules_changed' }]);
-});

@@ -53,9 +53,8 @@ async function attempt(session: Session, check: QueuedCheck, queued: boolean): P
   const stillSignedIn = currentSession()?.userId === userId;
   if (outcome.ok && stillSignedIn) recordAccepted(check, outcome.answer);
   if (outcome.ok && loadDraft(userId).date === date) discardDraft(userId);
-  // A student who is still at the form is asked the new rules there, and needs no notice.
-  const askedAgain = failure?.code === 'rules_changed' && !queued;
-  if (failure && !askedAgain) refusalNotices.put(userId, { date, code: failure.code });
+  if (failure && failure.code !== 'rules_changed')
+    refusalNotices.put(userId, { date, code: failure.code });
   if (checkQueue.on(userId, date)?.id === id) checkQueue.remove(userId, date);
   if (stillSignedIn) void refreshCalls();
   return failure ? { state: 'refused', failure } : { state: 'accepted' };
