@@ -160,7 +160,7 @@ test('a teacher who joins by code waits until an admin approves', async () => {
     body: { status: 'active' },
   });
   await press(page, 'Check again');
-  await button(page, 'Students').waitFor();
+  await button(page.getByRole('navigation'), 'Students').waitFor();
 });
 
 test.each([
