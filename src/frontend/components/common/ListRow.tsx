@@ -66,6 +66,9 @@ export function RowContent({
   );
 }
 
+// One element, which React skips when a list recycles the row.
+const chevron = <ChevronRight aria-hidden size={20} color={palette.inkSoft} />;
+
 export function ListRow({ onPress, card, style, ...content }: ListRowProps): ReactElement {
   const look = [styles.row, card && cardSurface, style];
   if (!onPress) {
@@ -78,7 +81,7 @@ export function ListRow({ onPress, card, style, ...content }: ListRowProps): Rea
   return (
     <Tap onPress={onPress} style={look}>
       <RowContent {...content} />
-      <ChevronRight aria-hidden size={20} color={palette.inkSoft} />
+      {chevron}
     </Tap>
   );
 }

@@ -39,6 +39,8 @@ export function StudentsScreen(): ReactElement {
       <PagedList
         read={read}
         keyOf={({ id }) => id}
+        // Rows are recycled within one status, so that its tag need not be drawn again.
+        getItemType={({ today }) => today}
         renderItem={(student) => <StudentRow student={student} onOpen={openStudent} />}
         empty={
           <NoStudents

@@ -8,7 +8,7 @@ import { useFormats } from '@/frontend/i18n/format';
 
 const TONES = { done: 'good', open: 'gold', closed: 'neutral' } as const;
 
-export function TodayTag({ today }: Pick<Student, 'today'>): ReactElement {
+export const TodayTag = memo(function TodayTag({ today }: Pick<Student, 'today'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Tag
@@ -17,7 +17,7 @@ export function TodayTag({ today }: Pick<Student, 'today'>): ReactElement {
       label={t(`students.today.${today}`)}
     />
   );
-}
+});
 
 export function useSeatText(student: Student): string {
   const { t } = useTranslation();
