@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import { LIMITS } from '@/contract/limits';
 import { invalid } from './refusal';
 
-export interface Page<Item> {
+export interface ListSlice<Item> {
   items: Item[];
   next?: string;
 }
@@ -17,7 +17,7 @@ export interface Pager<Position> {
     rows: Row[],
     positionOf: (row: Row) => Position,
     present: (row: Row) => Item,
-  ): Page<Item>;
+  ): ListSlice<Item>;
 }
 
 /** Cursors carry the name of their list, so one list's cursor is refused by another. */

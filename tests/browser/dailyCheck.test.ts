@@ -34,10 +34,10 @@ test('acceptance check 6: 2 O and 1 X score 67 and pay 100, and a second submiss
   await otherDevice.route('**/me', (route) => route.fulfill({ status: 503 }));
 
   await checkFromHome(page, 'OOX');
-  await see(page, '+100 P');
+  await see(page, '+100P');
   await see(page, /^67$/);
   await press(page, 'Back to Home');
-  await button(page, /^100 P\s*My points$/).waitFor();
+  await button(page, /^100P\s*My points$/).waitFor();
   await press(page, 'See my answers');
   await page.getByRole('img', { name: 'Not today' }).waitFor();
   expect(await page.getByRole('radio').count()).toBe(0);
@@ -62,7 +62,7 @@ test('acceptance check 7: with a holiday on Wednesday, +500 comes on Friday', as
   for (const [day, toGo] of Object.entries(days).sort()) {
     web.backend.setTime(`2026-06-${day}`);
     await page.goto(`${web.origin}/app/`);
-    await see(page, `${toGo} to +500 P`);
+    await see(page, `${toGo} to +500P`);
     await see(page, 'Wed · Local election day');
     await checkFromHome(page, 'O');
     await see(page, 'Check complete!');
@@ -70,7 +70,7 @@ test('acceptance check 7: with a holiday on Wednesday, +500 comes on Friday', as
       day === '05' ? 1 : 0,
     );
   }
-  await see(page, /^900 P$/);
+  await see(page, /^900P$/);
   await press(page, 'Back to Home');
   await press(page, 'Points history');
   await see(page, 'Week of Jun 1');
@@ -79,7 +79,7 @@ test('acceptance check 7: with a holiday on Wednesday, +500 comes on Friday', as
 
 test('acceptance check 8: a day that the admin closed shows its reason, and nobody is reminded', async () => {
   const { school, student, page } = await studentAtHome();
-  await see(page, '5 more days to +500 P');
+  await see(page, '5 more days to +500P');
   await school.admin.call('closeDays', {
     params: { date: '2027-03-09' },
     body: { kind: 'closure', label: 'Founders’ Day' },
@@ -110,7 +110,7 @@ test('a bonus paid by a later calendar edit is announced once', async () => {
   });
 
   await page.goto(`${web.origin}/app/`);
-  await see(page, 'A weekly bonus arrived: +500 P');
+  await see(page, 'A weekly bonus arrived: +500P');
   await screenshot(page, 'late-bonus');
   await press(page, 'Close');
   await gone(page, 'A weekly bonus arrived');

@@ -21,7 +21,7 @@ async function studentAtHome(options = {}) {
 async function checkOffline(page: Page) {
   const reconnect = await cutOffApi(page);
   await checkFromHome(page, 'OOX');
-  await see(page, '+100 P waiting');
+  await see(page, '+100P waiting');
   return reconnect;
 }
 
@@ -54,8 +54,8 @@ test('offline, the app opens, takes the check, keeps it over a reload and sends 
   expect(await pointsOf(student)).toBe(0);
 
   await reconnect();
-  await button(page, /^100 P\s*My points$/).waitFor();
-  await gone(page, '+100 P waiting');
+  await button(page, /^100P\s*My points$/).waitFor();
+  await gone(page, '+100P waiting');
   expect(await pointsOf(student)).toBe(100);
 });
 
@@ -103,7 +103,7 @@ test('two students on one device each get their own check', async () => {
   expect([await pointsOf(first), await pointsOf(second)]).toEqual([0, 100]);
 
   await web.signIn(firstAgain, first);
-  await button(firstAgain, /^100 P\s*My points$/).waitFor();
+  await button(firstAgain, /^100P\s*My points$/).waitFor();
   expect((await first.call('today')).submitted?.result.score).toBe(67);
   expect(await pointsOf(second)).toBe(100);
 });
@@ -132,7 +132,7 @@ test('an app left open past midnight moves to the new day, even offline', async 
   await page.getByRole('heading', { name: 'How was today?' }).waitFor();
   await see(page, /^Tuesday, March 9$/);
   await checkFromHome(page, 'OOO');
-  await see(page, '+200 P waiting');
+  await see(page, '+200P waiting');
 
   web.backend.setTime('2027-03-09', '00:02:00');
   await reconnect();
@@ -164,6 +164,6 @@ test('reopening draws Home from the cache before any request returns', async () 
   );
   await page.reload();
   await button(page, 'Check now').waitFor();
-  await see(page, '5 more days to +500 P');
+  await see(page, '5 more days to +500P');
   await expect.poll(() => unanswered).toContain(`${web.origin}/check/today`);
 });

@@ -99,7 +99,7 @@ test('a school lives a whole year through the screens', { timeout: 300_000 }, as
   await field(tablet, 'Reset code').fill(resetCode);
   await field(tablet, 'New password').fill('a new password');
   await press(tablet, 'Set password and sign in');
-  await see(tablet, '100 P');
+  await see(tablet, '100P');
 
   // Bada transfers out.
   await openStudent(minji.page, web.origin, 'Bada');
@@ -140,7 +140,7 @@ test('a school lives a whole year through the screens', { timeout: 300_000 }, as
 
   await openStudent(office, web.origin, 'Haneul');
   await see(office, 'Grade 4, Class 3, No. 11');
-  await see(office, '200 P');
+  await see(office, '200P');
   await office.goto(`${web.origin}/app/school-year`);
   await see(office, 'from Sep 2, 2028');
   expect(await button(office, 'Start the new school year').isDisabled()).toBe(true);

@@ -27,11 +27,11 @@ const rewardsOf = async (person: Person) => (await person.call('listRewards', { 
 test('acceptance check 10: a rejected request for 250 returns the balance to 300', async () => {
   const { school, student } = await openStore();
   const phone = await web.open(student, { path: 'store' });
-  await phone.getByRole('heading', { name: '300 P' }).waitFor();
+  await phone.getByRole('heading', { name: '300P' }).waitFor();
   await press(phone, 'Request: Jelly');
   await press(phone, 'Send request');
-  await phone.getByRole('heading', { name: '50 P' }).waitFor();
-  await see(phone, '200 P more to go');
+  await phone.getByRole('heading', { name: '50P' }).waitFor();
+  await see(phone, '200P more to go');
   expect(await button(phone, 'Request: Jelly').isDisabled()).toBe(true);
 
   const desk = await web.open(await school.addTeacher(), { path: 'store' });
@@ -40,10 +40,10 @@ test('acceptance check 10: a rejected request for 250 returns the balance to 300
   await see(desk, 'No requests are waiting');
 
   await resume(phone);
-  await phone.getByRole('heading', { name: '300 P' }).waitFor();
+  await phone.getByRole('heading', { name: '300P' }).waitFor();
   await tab(phone, 'My requests').click();
   await see(phone, 'Rejected');
-  await see(phone, '250 P returned');
+  await see(phone, '250P returned');
 });
 
 test('a double tap sends one request', async () => {
@@ -67,7 +67,7 @@ test('retries after lost responses hold the cost once, and a later request is a 
   await press(page, 'Send request');
   await see(page, 'We couldn’t reach the server');
   await press(page, 'Send request');
-  await page.getByRole('heading', { name: '200 P' }).waitFor();
+  await page.getByRole('heading', { name: '200P' }).waitFor();
   await see(page, '1 request is waiting');
   expect(posts.count).toBe(2);
   expect(await requestsOf(student)).toHaveLength(1);
@@ -84,10 +84,10 @@ test('a cost that changed meanwhile is shown before anything is held', async () 
   await admin.call('changeReward', { params: { id: rewardId }, body: { cost: 200 } });
   await press(page, 'Send request');
   await see(page, 'The cost has changed');
-  await see(page, '200 P will be held');
+  await see(page, '200P will be held');
   expect(await requestsOf(student)).toEqual([]);
   await press(page, 'Send request');
-  await page.getByRole('heading', { name: '100 P' }).waitFor();
+  await page.getByRole('heading', { name: '100P' }).waitFor();
 });
 
 test('says why a request is not possible', async () => {
@@ -112,7 +112,7 @@ test('offline, the store shows its saved copy under a banner', async () => {
   await page.reload();
   await see(page, 'Offline');
   await see(page, 'Jelly');
-  await page.getByRole('heading', { name: '300 P' }).waitFor();
+  await page.getByRole('heading', { name: '300P' }).waitFor();
   await reconnect();
   await resume(page);
   await gone(page, 'Offline');

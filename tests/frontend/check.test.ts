@@ -20,7 +20,7 @@ test('a check is submitted only when complete, then shows its result and cannot 
   await press('Submit');
 
   await screen.findByText('Check complete!');
-  expect(screen.getByText('+100 P')).toBeOnTheScreen();
+  expect(screen.getByText('+100P')).toBeOnTheScreen();
   expect(screen.getByText('67')).toBeOnTheScreen();
   expect(screen.queryAllByRole('radio')).toEqual([]);
   expect(screen.getAllByLabelText('I did')).toHaveLength(2);
@@ -37,11 +37,11 @@ test('the result celebrates a bonus and a badge', async () => {
   phone.backend.setTime('2027-03-19');
   await phone.signIn(student);
   openApp();
-  await screen.findByText('1 more day to +500 P');
+  await screen.findByText('1 more day to +500P');
   await checkFromHome('OOO');
 
   await screen.findByText('Weekly bonus');
-  expect(screen.getByText('+500 P')).toBeOnTheScreen();
+  expect(screen.getByText('+500P')).toBeOnTheScreen();
   expect(screen.getByText('New badge: 7-day streak')).toBeOnTheScreen();
   expect(screen.getByText('7 days')).toBeOnTheScreen();
 });
@@ -100,12 +100,12 @@ test.each([
   phone.api.become({ kind: 'unreachable' });
   openApp();
   await checkFromHome('OOX');
-  await screen.findByText('+100 P waiting');
+  await screen.findByText('+100P waiting');
 
   phone.api.become({ kind: 'working' });
   await wake();
   await screen.findByText('Check complete!');
-  expect(screen.queryByText('+100 P waiting')).toBeNull();
+  expect(screen.queryByText('+100P waiting')).toBeNull();
   expect((await student.call('me')).points).toBe(100);
 });
 

@@ -42,7 +42,7 @@ test('a student reads growth and rankings, requests a reward and opens the inbox
   await press('Store');
   await press('Request: Jelly');
   await press('Send request');
-  await screen.findByText('20 P more to go');
+  await screen.findByText('20P more to go');
 
   await press('Inbox, new messages');
   await screen.findByText('Praise');
@@ -63,7 +63,7 @@ test('a teacher approves a request and edits the reward', async () => {
   await press('Edit: Jelly');
   await type('Cost in points', '1,200');
   await press('Save');
-  await screen.findByText('1,200 P');
+  await screen.findByText('1,200P');
   expect(phone.api.requests.find(({ line }) => line.startsWith('PATCH /rewards'))?.body).toEqual({
     cost: 1200,
   });

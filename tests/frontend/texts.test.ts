@@ -30,6 +30,6 @@ test('dates keep their day, and instants take the school’s zone', () => {
   expect(korean.dayLong('2027-03-08')).toBe('3월 8일 월요일');
   expect(korean.month('2027-01')).toBe('2027년 1월');
   expect(english.instant('2027-03-07T23:30:00Z', 'Asia/Seoul')).toMatch(/^Mar 8, 8:30\sAM$/);
-  expect(english.pointsChange(-1250)).toBe('−1,250 P');
+  expect(english.pointsChange(-1250)).toBe('−1,250P');
   expect(korean.seat({ grade: 3, classNo: null })).toBe('3학년');
 });

@@ -8,15 +8,15 @@ import { hashPassword, passwordMatches } from './passwords';
 import { clearGuesses, limitGuess, networkOf } from './rateLimits';
 import { endOtherSessions, startSession, type Caller } from './sessions';
 
-export type Account = typeof accounts.$inferSelect;
+export type StoredAccount = typeof accounts.$inferSelect;
 
-export async function findAccount(orm: Orm, which: SQL): Promise<Account | undefined> {
+export async function findAccount(orm: Orm, which: SQL): Promise<StoredAccount | undefined> {
   const [account] = await orm.select().from(accounts).where(which);
   return account;
 }
 
 /** For a caller with a session, whose account may have been deleted a moment ago. */
-export async function accountById(orm: Orm, accountId: string): Promise<Account> {
+export async function accountById(orm: Orm, accountId: string): Promise<StoredAccount> {
   const account = await findAccount(orm, eq(accounts.id, accountId));
   if (!account) throw new Refusal('unauthenticated');
   return account;
@@ -31,7 +31,7 @@ interface PasswordClaim {
 }
 
 export type AsOwnerOf = <T>(
-  work: (transaction: OwnerTransaction, account: Account) => Promise<T>,
+  work: (transaction: OwnerTransaction, account: StoredAccount) => Promise<T>,
 ) => Promise<T>;
 
 /** Checks a password, and gives a way to lock its account that fails if it has changed meanwhile. */
@@ -80,7 +80,7 @@ export async function signIn(services: Services, claim: PasswordClaim): Promise<
 
 export async function replacePassword(
   orm: Orm,
-  account: Account,
+  account: StoredAccount,
   passwordHash: string,
   keptTokenHash?: string,
 ): Promise<void> {

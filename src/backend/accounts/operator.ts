@@ -5,13 +5,13 @@ import { changeStaff } from '../people/staff';
 import { Refusal } from '../refusal';
 import { schoolScope } from '../schools/scope';
 import type { Services } from '../services';
-import { findAccount, type Account } from './credentials';
+import { findAccount, type StoredAccount } from './credentials';
 import { clearGuesses } from './rateLimits';
 import { issueResetCode, type IssuedCode } from './resetCodes';
 
 type OperatorServices = Pick<Services, 'engine' | 'clock'>;
 
-async function accountOf({ engine }: OperatorServices, email: string): Promise<Account> {
+async function accountOf({ engine }: OperatorServices, email: string): Promise<StoredAccount> {
   const account = await acrossSchools(engine, (orm) => findAccount(orm, eq(accounts.email, email)));
   if (!account) throw new Refusal('not_found', { message: 'No account has this e-mail.' });
   return account;

@@ -7,7 +7,7 @@ import { acrossSchools, inOwnerTransaction } from '../db/transactions';
 import { inOwnSchool, Refusal } from '../refusal';
 import { drawDigits, fingerprint } from '../secrets';
 import type { Services } from '../services';
-import { findAccount, replacePassword, type Account } from './credentials';
+import { findAccount, replacePassword, type StoredAccount } from './credentials';
 import { hashPassword } from './passwords';
 import { limitGuess, networkOf } from './rateLimits';
 import { startSession } from './sessions';
@@ -44,7 +44,7 @@ export async function resetPassword(
   { email, code, password }: ValidInput<'resetPassword'>['body'],
 ): Promise<string> {
   const { engine, clock } = services;
-  const holderOfCode = async (orm: Orm): Promise<Account | undefined> => {
+  const holderOfCode = async (orm: Orm): Promise<StoredAccount | undefined> => {
     const account = await findAccount(orm, eq(accounts.email, email));
     const live = and(
       eq(resetCodes.codeHash, hashOf(email, code)),

@@ -9,7 +9,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Engine } from '../db/engine';
 import { OperatorError } from '../operatorError';
 import { explain } from './explain';
-import { perform, taskSchema, type Task } from './tasks';
+import { perform, taskSchema, type OperatorTask } from './tasks';
 
 // Only one process may open the embedded database, so commands ask the running server to do their
 // work, through a socket in DATA_DIR that only its owner can use.
@@ -53,7 +53,11 @@ export async function acceptTasks(dataDir: string, engine: Engine): Promise<() =
   return async () => void (await once(server.close(), 'close'));
 }
 
-export async function sendTask(dataDir: string, task: Task, output: Writable): Promise<void> {
+export async function sendTask(
+  dataDir: string,
+  task: OperatorTask,
+  output: Writable,
+): Promise<void> {
   const sent = request({ socketPath: socketPath(dataDir), method: 'POST', agent: false });
   const [response] = (await once(sent.end(JSON.stringify(task)), 'response').catch(() => {
     throw new OperatorError(

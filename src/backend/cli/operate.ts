@@ -9,10 +9,10 @@ import { OperatorError } from '../operatorError';
 import { sendTask } from './control';
 import { withDatabase } from './openDatabase';
 import type { Settings } from './settings';
-import { perform, type Task } from './tasks';
+import { perform, type OperatorTask } from './tasks';
 
 /** Does the task itself, or has the server do it if that has the embedded database open. */
-async function runTask(settings: Settings, task: Task, output: Writable): Promise<void> {
+async function runTask(settings: Settings, task: OperatorTask, output: Writable): Promise<void> {
   const directly = (): Promise<void> =>
     withDatabase(settings, ({ engine }) => perform(engine, task, output));
   if (settings.databaseUrl) return directly();

@@ -13,9 +13,12 @@ export const taskSchema = z.discriminatedUnion('name', [
   z.object({ name: z.enum(['reset-account', 'make-admin']), email: z.string() }),
 ]);
 
-export type Task = z.infer<typeof taskSchema>;
+export type OperatorTask = z.infer<typeof taskSchema>;
 
-async function changeAccount(engine: Engine, task: Task & { email: string }): Promise<string> {
+async function changeAccount(
+  engine: Engine,
+  task: OperatorTask & { email: string },
+): Promise<string> {
   const services = { engine, clock: () => new Date() };
   if (task.name === 'make-admin')
     return `${task.email} is now an admin of ${await makeAdmin(services, task.email)}.\n`;
@@ -24,7 +27,7 @@ async function changeAccount(engine: Engine, task: Task & { email: string }): Pr
 }
 
 /** Writes the task's result to `output` and ends it. No task migrates: only `serve` upgrades. */
-export async function perform(engine: Engine, task: Task, output: Writable): Promise<void> {
+export async function perform(engine: Engine, task: OperatorTask, output: Writable): Promise<void> {
   const version = await engine.withConnection(schemaVersion);
   if (version === NO_SCHEMA)
     throw new OperatorError(

@@ -4,7 +4,7 @@ import { id as uuid } from '@/contract/fields';
 import type { Me } from '@/contract/shapes';
 import { accounts, deliveries, members, messages } from '../db/schema';
 import { param, statement } from '../db/statements';
-import { PAGE_PROBE, pager, type Page } from '../paging';
+import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import { updateMember, type Member } from '../people/members';
 import { inOwnSchool } from '../refusal';
 import { own, type MemberScope } from '../schools/scope';
@@ -35,7 +35,7 @@ function deliveredTo(scope: MemberScope, before?: string): SQL {
 export async function listInbox(
   scope: MemberScope,
   cursor: string | undefined,
-): Promise<Page<Message>> {
+): Promise<ListSlice<Message>> {
   const { member } = scope;
   const isStudent = member.role === 'student';
   const before = inboxPager.after(cursor);

@@ -6,7 +6,7 @@ import { id } from '@/contract/fields';
 import type { SchoolClass } from '@/contract/shapes';
 import { issueResetCode, type IssuedCode } from '../accounts/resetCodes';
 import { accounts, members, resetCodes } from '../db/schema';
-import { PAGE_PROBE, pager, type Page } from '../paging';
+import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import { inOwnSchool, invalid, Refusal } from '../refusal';
 import { own, type MemberScope, type SchoolScope } from '../schools/scope';
 import { countAdmins } from './departure';
@@ -42,7 +42,7 @@ const presentStaff = (scope: SchoolScope, { member, nickname, email }: StaffRow)
 export async function listStaff(
   scope: MemberScope,
   cursor: string | undefined,
-): Promise<Page<StaffMember>> {
+): Promise<ListSlice<StaffMember>> {
   const isAdmin = scope.member.role === 'admin';
   const after = staffPager.after(cursor);
   const rows = await selectStaff(

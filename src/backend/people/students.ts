@@ -7,7 +7,7 @@ import { checkStatus } from '@/domain/check';
 import { mondayOf } from '@/domain/dates';
 import { describeWeek } from '@/domain/week';
 import { accounts, checks, consents, members, seats, UNSET } from '../db/schema';
-import { PAGE_PROBE, pager, type Page } from '../paging';
+import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import { bonusesSince } from '../points/history';
 import { inOwnSchool } from '../refusal';
 import { own, type SchoolScope } from '../schools/scope';
@@ -66,7 +66,7 @@ const presentStudent = (scope: SchoolScope, member: Member, nickname: string): S
 export async function listStudents(
   scope: SchoolScope,
   query: ValidInput<'listStudents'>['query'],
-): Promise<Page<Student>> {
+): Promise<ListSlice<Student>> {
   const after = studentPager.after(query.cursor);
   const order = [seats.grade, seats.classNo, seats.number, seats.memberId];
   const checkedToday = own(

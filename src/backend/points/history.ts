@@ -4,7 +4,7 @@ import { id } from '@/contract/fields';
 import type { IsoDate } from '@/domain/dates';
 import { ledger } from '../db/schema';
 import { param, statement } from '../db/statements';
-import { PAGE_PROBE, pager, type Page } from '../paging';
+import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import type { Member } from '../people/members';
 import { own, type MemberScope, type SchoolScope } from '../schools/scope';
 
@@ -14,7 +14,7 @@ export async function listPoints(
   scope: SchoolScope,
   student: Member,
   cursor: string | undefined,
-): Promise<Page<PointEntry>> {
+): Promise<ListSlice<PointEntry>> {
   const before = pointsPager.after(cursor);
   const rows = await scope.orm
     .select()

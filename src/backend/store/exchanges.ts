@@ -6,7 +6,7 @@ import type { Exchange } from '@/contract/calls/store';
 import { id as uuid } from '@/contract/fields';
 import { requestRefusal } from '@/domain/store';
 import { accounts, exchanges, members, seats } from '../db/schema';
-import { PAGE_PROBE, pager, type Page } from '../paging';
+import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import { presentSeat } from '../people/present';
 import { isHeld } from '../people/students';
 import { award } from '../points/awards';
@@ -22,7 +22,7 @@ const exchangePager = pager('exchanges', uuid);
 export async function listExchanges(
   scope: MemberScope,
   { status, cursor }: ValidInput<'listExchanges'>['query'],
-): Promise<Page<Exchange>> {
+): Promise<ListSlice<Exchange>> {
   const before = exchangePager.after(cursor);
   const rows = await scope.orm
     .select({

@@ -7,7 +7,7 @@ import type { Reward } from '@/contract/calls/store';
 import { id as uuid } from '@/contract/fields';
 import { LIMITS } from '@/contract/limits';
 import { exchanges, rewards } from '../db/schema';
-import { PAGE_PROBE, pager, type Page } from '../paging';
+import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import { inOwnSchool, notDeleted } from '../refusal';
 import { requireRoom } from '../schools/room';
 import { own, type SchoolScope } from '../schools/scope';
@@ -18,7 +18,7 @@ const rewardPager = pager('rewards', z.tuple([z.int32(), uuid]));
 export async function listRewards(
   scope: SchoolScope,
   cursor: string | undefined,
-): Promise<Page<Reward>> {
+): Promise<ListSlice<Reward>> {
   const after = rewardPager.after(cursor);
   const order = [rewards.cost, rewards.id];
   const rows = await scope.orm

@@ -9,7 +9,7 @@ import { useDatedRecords } from '@/frontend/hooks/useStored';
 import { rootNavigation } from '@/frontend/navigation/RouteHost';
 import { request } from '@/frontend/services/api';
 import { scheduleBackgroundRefresh } from './backgroundTask';
-import { pushService } from './deviceNotifications';
+import { devicePush } from './deviceNotifications';
 import { replanReminders } from './reminders';
 import { useNotificationSetting } from './useNotificationSetting';
 
@@ -18,7 +18,7 @@ function keepRegistered(userId: string, on: boolean): () => void {
   let stopped = false;
   let serverHolds: string | null | undefined;
   const register = async (): Promise<void> => {
-    const token = on ? await pushService.register() : null;
+    const token = on ? await devicePush.register() : null;
     if (stopped) return;
     if (on) changePreferences(userId, { permissionRefused: token === null });
     void replanReminders();
@@ -57,7 +57,7 @@ export function StudentNotifications(): null {
 
   useEffect(() => {
     void scheduleBackgroundRefresh();
-    const stopListening = pushService.onReceive(({ kind }) =>
+    const stopListening = devicePush.onReceive(({ kind }) =>
       rootNavigation.navigate(kind === 'reminder' ? 'Check' : 'Inbox', undefined, { pop: true }),
     );
     return () => {

@@ -3,7 +3,7 @@ import { changePreferences, preferencesOf } from '@/frontend/application/prefere
 import { cached, callQuery, queryClient } from '@/frontend/application/queries';
 import { currentSession } from '@/frontend/application/session';
 import { request } from '@/frontend/services/api';
-import { pushService } from './deviceNotifications';
+import { devicePush } from './deviceNotifications';
 import { replanReminders } from './reminders';
 
 const MOST_AT_ONCE = 3;
@@ -20,7 +20,7 @@ async function surfaceNewMessages(): Promise<void> {
   const known = items.findIndex(({ id, unread }) => !unread || id === surfacedMessageId);
   const fresh = items.slice(0, known < 0 ? MOST_AT_ONCE : Math.min(known, MOST_AT_ONCE));
   for (const { id, kind, title, body } of fresh.reverse()) {
-    await pushService.send({ userIds: [me.id], tokens: [] }, { kind, messageId: id, title, body });
+    await devicePush.send({ userIds: [me.id], tokens: [] }, { kind, messageId: id, title, body });
     changePreferences(me.id, { surfacedMessageId: id });
   }
 }

@@ -9,7 +9,7 @@ export const canNotify: boolean = true;
 
 const channelId = 'school';
 const ASKED_KEY = 'permissionAsked';
-const TOKEN_KEY = 'pushToken';
+const INSTALLATION_KEY = 'pushToken';
 
 export function prepareNotifications(): void {
   Notifications.setNotificationHandler({
@@ -31,13 +31,13 @@ function contentOf(payload: PushPayload): Notifications.NotificationContentInput
 
 // With no vendor there is no address to deliver to, so the token only names this installation.
 function localToken(): string {
-  const token = readStored<string>(TOKEN_KEY) ?? `local:${newId()}`;
-  writeStored(TOKEN_KEY, token);
+  const token = readStored<string>(INSTALLATION_KEY) ?? `local:${newId()}`;
+  writeStored(INSTALLATION_KEY, token);
   return token;
 }
 
 /** The local `PushService`: it can reach this device only. */
-export const pushService: PushService = {
+export const devicePush: PushService = {
   async register() {
     // Android asks for permission only once a channel exists.
     await Notifications.setNotificationChannelAsync(channelId, {

@@ -3,7 +3,7 @@ import type { PushService } from '@/contract/push';
 // A page with no service worker cannot notify once it is closed. In a browser, the Inbox is all.
 export const canNotify = false;
 
-export const pushService: PushService = {
+export const devicePush: PushService = {
   register: async () => null,
   onReceive: () => () => undefined,
   send: async () => undefined,

@@ -10,7 +10,7 @@ import {
   send,
   spareToken,
   withoutCommits,
-  type Route,
+  type ApiRoute,
 } from '../support/routes';
 
 const backend = await backendForFile();
@@ -35,7 +35,7 @@ const CALLERS: [label: string, kind: CallerKind, person?: Person][] = [
   ['an admin', 'admin', school.admin],
 ];
 
-async function call(route: Route, input: Parameters<typeof send>[2], person?: Person) {
+async function call(route: ApiRoute, input: Parameters<typeof send>[2], person?: Person) {
   // Signing up must commit before it can answer.
   const { app } = route.access === 'anyone' ? backend : rehearsal;
   const response = await send(app, route, input, person && (await spareToken(backend, person)));

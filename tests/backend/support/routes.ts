@@ -38,7 +38,7 @@ interface Operation {
   requestBody?: { content: Record<string, { schema: Schema }> };
 }
 
-export type Route = Awaited<ReturnType<typeof routesOf>>[number];
+export type ApiRoute = Awaited<ReturnType<typeof routesOf>>[number];
 export type Input = Record<'path' | 'query', Record<string, unknown>> & { body?: unknown };
 
 /** Every route of the server's own OpenAPI document, each with one schema for all its input. */
@@ -104,7 +104,7 @@ const NAMED_BY: Record<string, string> = {
 export const variantOf = (schema: Schema) => (schema.anyOf ?? schema.oneOf)?.[0] ?? schema;
 
 /** Valid input for a route, made from its schema. `named` lists the ids in it that refer to something. */
-export function sampleInput(route: Route, school: FurnishedSchool) {
+export function sampleInput(route: ApiRoute, school: FurnishedSchool) {
   const named: string[] = [];
   const texts: Record<string, string> = {
     email: `${randomUUID()}@example.com`,
@@ -143,7 +143,7 @@ export function sampleInput(route: Route, school: FurnishedSchool) {
 
 export function send(
   app: FastifyInstance,
-  route: Route,
+  route: ApiRoute,
   { path, query, body }: Input,
   token?: string,
 ) {

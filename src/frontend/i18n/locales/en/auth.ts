@@ -2,7 +2,7 @@ import type { Translated } from '../../Translated';
 import type { auth as korean } from '../ko/auth';
 
 export const auth: Translated<typeof korean> = {
-  tagline: 'One minute a day: mark O or X,\nand collect points',
+  tagline: 'One minute a day: mark O or X, and collect points',
   startAs: { student: 'Start as student', teacher: 'Start as teacher' },
   haveAccount: 'I already have an account',
   signUp: 'Sign up',

@@ -33,7 +33,7 @@ export const common: Translated<typeof korean> = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
-  points: '{{amount}} P',
+  points: '{{amount}}P',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   students_one: '{{count}} student',

@@ -58,7 +58,7 @@ export const store: Translated<typeof korean> = {
     name: 'Name',
     kind: 'Kind',
     cost: 'Cost in points',
-    costHint: 'A student earns {{daily}} P for each check.',
+    costHint: 'A student earns {{daily}}P for each check.',
     stock: 'Stock',
     stockHint: 'Leave it empty for no limit.',
   },
