@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gap } from '@/frontend/theme';
 import { Loading } from '../common/Placeholder';
@@ -41,13 +41,17 @@ export function ListBody<Item>({
 }: ListBodyProps<Item>): ReactElement {
   const scrolling = useScrollBody(onRefresh);
   const padding = useBodyPadding();
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => renderItem(item, index),
+    [renderItem],
+  );
   return (
     <FlashList
       {...scrolling}
       {...list}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderRow}
       // Newest rows come first, and must push the others down rather than arrive out of sight.
       maintainVisibleContentPosition={fromTheTop}
       onEndReachedThreshold={1}

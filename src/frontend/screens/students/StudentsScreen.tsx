@@ -1,47 +1,32 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calls } from '@/contract';
 import { problemOf } from '@/contract/failures';
-import { PagedList } from '@/frontend/components/calls/PagedList';
 import { Checkbox } from '@/frontend/components/common/Checkbox';
 import { TextField } from '@/frontend/components/common/TextField';
-import { usePagedCall } from '@/frontend/hooks/useCall';
 import { problemText, toFieldError } from '@/frontend/i18n/problems';
 import { ScreenFrame } from '@/frontend/navigation/Screen';
 import { gap } from '@/frontend/theme';
 import { ClassFilter } from './components/ClassFilter';
 import { NoStudents } from './components/NoStudents';
-import { StudentRow } from './components/StudentRow';
+import { StudentList } from './components/StudentList';
 import { useClassFilter } from './hooks/useClassFilter';
-import { useOpenStudent } from './hooks/useOpenStudent';
 import { useSettledText } from './hooks/useSettledText';
 
 export function StudentsScreen(): ReactElement {
   const { t } = useTranslation();
-  const openStudent = useOpenStudent();
   const [choice, setChoice] = useClassFilter();
   const [typed, setTyped] = useState('');
   const [uncheckedOnly, setUncheckedOnly] = useState(false);
   const parsed = calls.listStudents.query.shape.search.safeParse(useSettledText(typed));
   const issue = parsed.error?.issues[0];
   const search = parsed.data || undefined;
-  const read = usePagedCall(
-    'listStudents',
-    { query: { ...choice, search, only: uncheckedOnly ? 'unchecked' : undefined } },
-    // Coming back to the tab loads today's statuses again.
-    { keepPrevious: true, enabled: useIsFocused() },
-  );
 
   return (
     <ScreenFrame title={t('navigation.title.Students')}>
-      <PagedList
-        read={read}
-        keyOf={({ id }) => id}
-        // Rows are recycled within one status, so that its tag need not be drawn again.
-        getItemType={({ today }) => today}
-        renderItem={(student) => <StudentRow student={student} onOpen={openStudent} />}
+      <StudentList
+        query={{ ...choice, search, only: uncheckedOnly ? 'unchecked' : undefined }}
         empty={
           <NoStudents
             searching={!!search}
