@@ -59,7 +59,7 @@ export function RadarChart({ label, series }: RadarChartProps): ReactElement {
       <ValueTag value={value} />
       {series.map(({ name, values }) => (
         <Txt key={name} size={series.length > 1 ? 'small' : 'lead'} center>
-          {series.length > 1 && `${name} `}
+          {series.length > 1 && `${name}: `}
           {scoreText(values[value])}
         </Txt>
       ))}
