@@ -7,7 +7,13 @@ const forbid = (files, folders) => ({
     'no-restricted-imports': [
       'error',
       {
-        paths: [{ name: 'lucide-react-native', allowTypeImports: true, message: 'Import lucide-react-native/icons/<name>.' }],
+        paths: [
+          {
+            name: 'lucide-react-native',
+            allowTypeImports: true,
+            message: 'Import lucide-react-native/icons/<name>.',
+          },
+        ],
         patterns: [{ group: folders.flatMap((folder) => [`@/${folder}`, `**/${folder}/**`]) }],
       },
     ],
@@ -18,7 +24,14 @@ export default defineConfig([
   { ignores: ['dist', '.expo', 'data', 'test-results'] },
   expo,
   // TypeScript checks imports, and the plugin cannot follow platform files or package exports.
-  { rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },
+  {
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
   {
     files: ['{src,bench,scripts}/**/*.{ts,tsx}', 'App.tsx'],
     rules: {
