@@ -4,7 +4,7 @@ import { CATEGORY_CHECKS, categoryBadge, PERFECT_CHECKS, type BadgeType } from '
 import type { IsoDate } from '@/domain/dates';
 import { RULE_VALUES, type RuleValue } from '@/domain/rules';
 import type { Orm } from '../db/engine';
-import { param, statement } from '../db/statements';
+import { ofMember, param, statement } from '../db/statements';
 
 /** What a student's history says about a new check. */
 export interface PastRecord extends Record<RuleValue, number[] | null> {
@@ -24,26 +24,25 @@ type RecordValues = Record<RuleValue, boolean> & {
   perfect: boolean;
 };
 
-const theirs = sql`school_id = ${param('schoolId')} and member_id = ${param('memberId')}`;
 const literal = (value: string | number): SQL =>
   sql.raw(typeof value === 'string' ? `'${value}'` : String(value));
 
 function latestScores(value: RuleValue): SQL {
   const column = sql.raw(`score_${value.toLowerCase()}`);
   return sql`case when ${param(value)} and ${literal(categoryBadge(value))} <> all(held.badges) then to_json(array(
-    select ${column} from checks where ${theirs} and ${column} is not null order by date desc limit ${literal(CATEGORY_CHECKS - 1)}
+    select ${column} from checks where ${ofMember} and ${column} is not null order by date desc limit ${literal(CATEGORY_CHECKS - 1)}
   )) end as ${sql.identifier(value)}`;
 }
 
 const selectRecord = statement<RecordValues, PastRecord>(
   'past_record',
   sql`
-    with held as materialized (select array(select type from badges where ${theirs}) as badges)
+    with held as materialized (select array(select type from badges where ${ofMember}) as badges)
     select held.badges,
-      (select result from checks where ${theirs} and id = ${param('checkId')}) as known,
-      exists (select from ledger where ${theirs} and kind = 'weeklyBonus' and cause = ${param('monday')}) as "bonusPaid",
+      (select result from checks where ${ofMember} and id = ${param('checkId')}) as known,
+      exists (select from ledger where ${ofMember} and kind = 'weeklyBonus' and cause = ${param('monday')}) as "bonusPaid",
       case when ${param('perfect')} and 'perfect10' <> all(held.badges) then (
-        select count(*)::int from (select from checks where ${theirs} and score = 100 limit ${literal(PERFECT_CHECKS)}) perfect
+        select count(*)::int from (select from checks where ${ofMember} and score = 100 limit ${literal(PERFECT_CHECKS)}) perfect
       ) end as "perfectChecks",
       ${sql.join(RULE_VALUES.map(latestScores), sql`, `)}
     from held`,

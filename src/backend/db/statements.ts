@@ -6,6 +6,9 @@ const dialect = new PgDialect({ casing: 'snake_case' });
 
 export const param = sql.placeholder;
 
+/** One member's rows, in a statement that is given `schoolId` and `memberId`. */
+export const ofMember = sql`school_id = ${param('schoolId')} and member_id = ${param('memberId')}`;
+
 /** Builds a Drizzle query once for each connection, for statements that run on every request. */
 export function perConnection<Query>(build: (orm: Orm) => Query): (orm: Orm) => Query {
   const built = new WeakMap<Orm, Query>();

@@ -3,7 +3,7 @@ import type { Message } from '@/contract/calls/messages';
 import { id as uuid } from '@/contract/fields';
 import type { Me } from '@/contract/shapes';
 import { accounts, deliveries, members, messages } from '../db/schema';
-import { param, statement } from '../db/statements';
+import { ofMember, param, statement } from '../db/statements';
 import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import { updateMember, type Member } from '../people/members';
 import { inOwnSchool } from '../refusal';
@@ -83,7 +83,7 @@ type Reader = { schoolId: string; memberId: string };
 const latestForStudent = statement<Reader, Latest>(
   'latest_delivery',
   sql`select id, ordinal from messages where school_id = ${param('schoolId')} and ordinal = (
-    select ordinal from deliveries where school_id = ${param('schoolId')} and member_id = ${param('memberId')}
+    select ordinal from deliveries where ${ofMember}
     order by ordinal desc limit 1)`,
 );
 

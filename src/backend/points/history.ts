@@ -3,7 +3,7 @@ import type { PointEntry } from '@/contract/calls/checks';
 import { id } from '@/contract/fields';
 import type { IsoDate } from '@/domain/dates';
 import { ledger } from '../db/schema';
-import { param, statement } from '../db/statements';
+import { ofMember, param, statement } from '../db/statements';
 import { PAGE_PROBE, pager, type ListSlice } from '../paging';
 import type { Member } from '../people/members';
 import { own, type MemberScope, type SchoolScope } from '../schools/scope';
@@ -49,13 +49,11 @@ interface Bonuses {
   unannouncedWeeks: IsoDate[];
 }
 
-const theirs = sql`school_id = ${param('schoolId')} and member_id = ${param('memberId')}`;
-
 const selectBonuses = statement<{ schoolId: string; memberId: string; since: IsoDate }, Bonuses>(
   'bonuses',
   sql`select
-    array(select cause from ledger where ${theirs} and kind = 'weeklyBonus' and cause >= ${param('since')} order by cause) as "paidWeeks",
-    array(select cause from ledger where ${theirs} and not announced order by cause) as "unannouncedWeeks"`,
+    array(select cause from ledger where ${ofMember} and kind = 'weeklyBonus' and cause >= ${param('since')} order by cause) as "paidWeeks",
+    array(select cause from ledger where ${ofMember} and not announced order by cause) as "unannouncedWeeks"`,
 );
 
 export async function bonusesSince(
