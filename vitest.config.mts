@@ -33,6 +33,7 @@ const asPhone = (platform: 'ios' | 'android') => ({
     name: platform,
     include: ['tests/frontend/**/*.test.{ts,tsx}'],
     setupFiles: ['tests/frontend/support/nativeModules.ts'],
+    expect: { poll: { timeout: 15_000 } },
     ...patient,
   },
 });

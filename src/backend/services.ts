@@ -1,4 +1,5 @@
 import type { PushService } from '@/contract/push';
+import type { Background } from './background';
 import type { Engine } from './db/engine';
 
 /** The only source of the time. No rule reads the database's clock or a request's. */
@@ -13,5 +14,6 @@ export interface Services {
   clock: Clock;
   push: Pick<PushService, 'send'>;
   log: Log;
+  background: Background;
   demo: boolean;
 }

@@ -87,8 +87,6 @@ test('a teacher sends praise and a notice', async () => {
   await type('Message', 'Bring a hat');
   await press('Send');
   await expect
-    .poll(async () => (await student.call('inbox', { query: {} })).items.map(({ body }) => body), {
-      timeout: 15_000,
-    })
+    .poll(async () => (await student.call('inbox', { query: {} })).items.map(({ body }) => body))
     .toEqual(['Bring a hat', 'Well done']);
 });

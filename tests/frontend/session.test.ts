@@ -57,9 +57,7 @@ test('a 403 tells a removed student at once', async () => {
   await screen.findByText('How was today?');
   await school.admin.call('markStudentLeft', { params: { userId: student.id } });
   await request('today', {});
-  await waitFor(() => expect(screen.queryAllByText('How was today?')).toHaveLength(0), {
-    timeout: 10_000,
-  });
+  await waitFor(() => expect(screen.queryAllByText('How was today?')).toHaveLength(0));
   expect(currentSession()).not.toBeNull();
   expect(device.storage.get(`cache.${student.id}`)).not.toContain('Classroom rule');
 });

@@ -40,7 +40,13 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     ...options,
     engine,
   });
-  const anyone = inProcessClient(app);
+
+  // Each call also waits for the work that it leaves running, so that no test races with it.
+  function clientFor(token?: string): InProcessCall {
+    const call = inProcessClient(app, token);
+    return (name, input) => call(name, input).finally(services.background.finished);
+  }
+  const anyone = clientFor();
 
   async function signUp(
     role: 'student' | 'teacher',
@@ -63,7 +69,7 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
       email: user.email,
       nickname: user.nickname,
       token,
-      call: inProcessClient(app, token),
+      call: clientFor(token),
     };
   }
 
@@ -141,6 +147,7 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     engine,
     pushes,
     anyone,
+    clientFor,
     signUp,
     newSchool,
     now: () => now,

@@ -1,5 +1,6 @@
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { LIMITS } from '@/contract/limits';
+import { trackBackground } from '../background';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { serveApi } from './api';
@@ -13,7 +14,7 @@ const DATA_HEADERS = [
   ['content-security-policy', "default-src 'none'; frame-ancestors 'none'"],
 ] as const;
 
-export interface ServerOptions extends Omit<Services, 'log'> {
+export interface ServerOptions extends Omit<Services, 'log' | 'background'> {
   /** The folder of the web build. Without it only the API is served. */
   webDir?: string;
   /** The proxies whose X-Forwarded-For is believed. */
@@ -43,7 +44,9 @@ export async function buildServer({
     // A request that reaches a stopping server is still answered.
     return503OnClosing: false,
   });
-  const services: Services = { ...rest, log: app.log };
+  const services: Services = { ...rest, log: app.log, background: trackBackground() };
+  // The database closes next, and a push that went out unrecorded would be sent again.
+  app.addHook('onClose', () => services.background.finished());
 
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) => sendFailure(new Refusal('not_found'), request, reply));

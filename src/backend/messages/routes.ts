@@ -9,7 +9,7 @@ export const messageRoutes = {
     await spend(visit.services, [['messagesByAccount', callerOf(visit).accountId]]);
     const { id, recipients, toPush } = await changingSchool(sendMessage)(visit, body);
     // Not awaited: a slow or failing push never holds up the message.
-    if (toPush) void pushMessage(visit.services, toPush);
+    if (toPush) visit.services.background.add(pushMessage(visit.services, toPush));
     return { id, recipients };
   },
   inbox: reading((scope, { query }) => listInbox(scope, query.cursor)),

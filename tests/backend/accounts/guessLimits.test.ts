@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import { networkOf, RATE_LIMITS } from '@/backend/accounts/rateLimits';
-import { inProcessClient } from '@/backend/http/inProcess';
 import {
   about,
   backendForFile,
@@ -43,7 +42,7 @@ describe('across two servers on one database', () => {
     const { code } = await school.admin.call('replaceSchoolCode');
     const student = await backend.signUp('student');
     const guesses = times(12, (index) =>
-      inProcessClient(either(index).app, student.token)(index < 6 ? 'findSchool' : 'joinSchool', {
+      either(index).clientFor(student.token)(index < 6 ? 'findSchool' : 'joinSchool', {
         body: { code: school.code },
       }),
     );

@@ -1,6 +1,5 @@
 import { expect, test, vi } from 'vitest';
 import type { Engine } from '@/backend/db/engine';
-import { inProcessClient } from '@/backend/http/inProcess';
 import { seatCrowd } from '../support/crowd';
 import { backendForFile, close, draftCheck, FRI, MON, THU, TUE, WED } from '../support/harness';
 
@@ -37,7 +36,7 @@ async function tripsOf(work: () => Promise<unknown>) {
 
 test('a check takes at most 6 round trips, with a bonus or a badge too', async () => {
   const { student } = await backend.schoolWithStudent();
-  const call = inProcessClient(counted.app, student.token);
+  const call = counted.clientFor(student.token);
   for (const date of [MON, TUE, WED, THU, FRI, '2027-03-15', '2027-03-16']) {
     backend.setTime(date);
     const body = await draftCheck(student);
@@ -54,7 +53,7 @@ test('closing a day, and starting a year, take as many queries for 2,000 student
     await seatCrowd(backend, school, students, MON, '1111');
     backend.setTime(FRI);
     await school.admin.call('today');
-    const admin = { ...school.admin, call: inProcessClient(counted.app, school.admin.token) };
+    const admin = { ...school.admin, call: counted.clientFor(school.admin.token) };
     trips.push([
       await tripsOf(() => close(admin, FRI)),
       await tripsOf(() => admin.call('startSchoolYear')),

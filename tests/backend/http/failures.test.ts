@@ -28,7 +28,7 @@ test('a failure is logged with its cause, and neither log nor answer holds perso
   await student.call('setPushToken', { body: { token: 'private-device' } });
   await admin.call('listStudents', { query: { search: 'private' } });
   await praise(admin, [student], 'Well done\n    at private lessons');
-  await expect.poll(() => lines.length, { timeout: 20_000 }).toBe(2);
+  expect(lines).toHaveLength(2);
   const written = lines.join() + JSON.stringify(answer);
   for (const secret of ['private', form.nickname, 'argon2', student.id, admin.token, '127.0.0.1'])
     expect(written).not.toContain(secret);

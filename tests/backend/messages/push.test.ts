@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
+import { inProcessClient } from '@/backend/http/inProcess';
 import type { PushService } from '@/contract/push';
+import { startBackend } from '../../support/backend';
 import { backendForFile, MON, praise, TUE, type Person } from '../support/harness';
 
 const send = vi.fn<PushService['send']>();
@@ -8,13 +11,12 @@ const logged = vi.spyOn(backend.services.log, 'error');
 
 const hold = (student: Person, token: string | null) =>
   student.call('setPushToken', { body: { token } });
-const eventually = <T>(read: () => T) => expect.poll(read, { timeout: 20_000 });
 const unpushed = () => backend.query('select id from messages where push_due_at is not null');
 
 async function audienceOfPraise(teacher: Person, students: Person[]) {
   send.mockReset();
   const { id } = await praise(teacher, students);
-  await eventually(unpushed).toEqual([]);
+  expect(await unpushed()).toEqual([]);
   expect(send).toHaveBeenCalledExactlyOnceWith(expect.anything(), {
     kind: 'praise',
     messageId: id,
@@ -24,13 +26,12 @@ async function audienceOfPraise(teacher: Person, students: Person[]) {
   return send.mock.calls[0]![0];
 }
 
-/** Praises while the vendor is down, and waits for that first attempt to fail. */
 async function failedPraise() {
   const { admin, student } = await backend.schoolWithStudent();
   send.mockReset().mockRejectedValue(new Error('The vendor is down'));
   logged.mockClear();
   await praise(admin, [student]);
-  await eventually(() => logged.mock.calls).toHaveLength(1);
+  expect(logged).toHaveBeenCalledOnce();
   return student;
 }
 
@@ -71,13 +72,17 @@ test('after a day of failures it is left to the Inbox', async () => {
   expect(await unpushed()).toEqual([]);
 });
 
-test('a push that hangs does not hold up the answer', async () => {
+test('a push that hangs does not hold up the answer, and a stopping server waits for it', async () => {
   const { admin, student } = await backend.schoolWithStudent();
+  const stopping = await startBackend({ engine: backend.engine, push: { send } });
   let finish = () => {};
-  const hanging = new Promise<void>((resolve) => (finish = resolve));
-  send.mockReset().mockReturnValue(hanging);
-  await praise(admin, [student]);
+  send.mockReset().mockReturnValue(new Promise<void>((resolve) => (finish = resolve)));
+  await praise({ ...admin, call: inProcessClient(stopping.app, admin.token) }, [student]);
   expect((await student.call('inbox')).items).toHaveLength(1);
+
+  const closed = stopping.close();
+  expect(await Promise.race([closed, sleep(200, 'still open')])).toBe('still open');
   finish();
-  await eventually(unpushed).toEqual([]);
+  await closed;
+  expect(await unpushed()).toEqual([]);
 });

@@ -8,7 +8,6 @@ import { saveBackup } from '@/backend/backup/file';
 import { inspectBackup } from '@/backend/backup/format';
 import { restoreBackup } from '@/backend/backup/restore';
 import { bundledMigrations, latestVersion } from '@/backend/db/migrate';
-import { inProcessClient } from '@/backend/http/inProcess';
 import { doCheck, startBackend, type Backend, type Person } from '../../support/backend';
 import { scratchFolder } from '../../support/scratchFolder';
 
@@ -58,7 +57,7 @@ test('every row comes back as it was, and the triggers work again afterwards', a
   expect(await everyRow(target)).toEqual(await everyRow(source));
 
   target.setTime('2027-03-09');
-  const restored = { ...student, call: inProcessClient(target.app, student.token) };
+  const restored = { ...student, call: target.clientFor(student.token) };
   await doCheck(restored);
   expect(await restored.call('me')).toMatchObject({ points: 200, streak: 2 });
   expect(await target.query('select checks from class_days')).toEqual([

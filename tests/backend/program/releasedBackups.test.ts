@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { inspectBackup, readBackup } from '@/backend/backup/format';
 import { restoreBackup } from '@/backend/backup/restore';
-import { inProcessClient } from '@/backend/http/inProcess';
 import { JOBS, type JobName } from '@/backend/jobs';
 import { version } from '../../../package.json';
 import { doCheck, startBackend, type Backend, type Person } from '../../support/backend';
@@ -28,7 +27,7 @@ describe.each(fixtures)('%s', (name) => {
   async function signIn(role: string): Promise<Person> {
     const body = { email: `${role}@example.com`, password: 'demo1234' };
     const { token, user } = await backend.anyone('signIn', { body });
-    return { ...user, token, call: inProcessClient(backend.app, token) };
+    return { ...user, token, call: backend.clientFor(token) };
   }
 
   // A migration that reshapes a table must say here where its rows and columns went.

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach } from 'vitest';
-import { CallFailed, inProcessClient } from '@/backend/http/inProcess';
+import { CallFailed } from '@/backend/http/inProcess';
 import type { ServerOptions } from '@/backend/http/server';
 import {
   doCheck,
@@ -53,7 +53,7 @@ export async function backendForFile(options: Partial<ServerOptions> = {}) {
     /** The same person on another device. */
     async signIn(person: Person, password = PASSWORD): Promise<Person> {
       const { token } = await backend.anyone('signIn', { body: { email: person.email, password } });
-      return { ...person, token, call: inProcessClient(backend.app, token) };
+      return { ...person, token, call: backend.clientFor(token) };
     },
   };
 }
