@@ -25,6 +25,8 @@ export interface RefusalNotice {
 }
 
 export interface DatedRecords<Entry> {
+  /** How the storage keys of one student's entries start. */
+  prefix(userId: string): string;
   list(userId: string): Entry[];
   on(userId: string, date: IsoDate): Entry | undefined;
   put(userId: string, entry: Entry): void;
@@ -36,6 +38,7 @@ export interface DatedRecords<Entry> {
 function datedRecords<Entry extends { date: IsoDate }>(kind: string): DatedRecords<Entry> {
   const prefix = (userId: string): string => `${kind}.${userId}.`;
   return {
+    prefix,
     list: (userId) =>
       keysStartingWith(prefix(userId)).flatMap((key) => readStored<Entry>(key) ?? []),
     on: (userId, date) => readStored<Entry>(prefix(userId) + date),

@@ -23,8 +23,6 @@ export interface Read<Data> {
   /** Stays set when a later load fails. */
   data: Data | undefined;
   failure: CallFailure | null;
-  /** A request is under way. */
-  fetching: boolean;
   refresh: () => Promise<unknown>;
 }
 
@@ -45,13 +43,13 @@ export function useCall<Name extends CallName>(
 ): Read<CallAnswer<Name>> {
   const query = callQuery(name, input);
   useReloadOnReturn(query.queryKey);
-  const { data, error, isFetching, refetch } = useQuery<CallAnswer<Name>>({
+  const { data, error, refetch } = useQuery<CallAnswer<Name>>({
     ...query,
     enabled,
     refetchInterval: everyMs,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  return { data, failure: failureOf(error), fetching: isFetching, refresh: () => refetch() };
+  return { data, failure: failureOf(error), refresh: () => refetch() };
 }
 
 export type ItemOf<Name extends PagedCallName> = CallAnswer<Name>['items'][number];
@@ -84,7 +82,6 @@ export function usePagedCall<Name extends PagedCallName>(
     data: pages?.[0],
     items,
     failure: failureOf(paged.error),
-    fetching: paged.isFetching,
     refresh: () => paged.refetch(),
     hasMore: paged.hasNextPage,
     loadingMore: paged.isFetchingNextPage,

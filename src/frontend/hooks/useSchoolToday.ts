@@ -3,12 +3,12 @@ import { AppState } from 'react-native';
 import type { IsoDate } from '@/domain/dates';
 import { DEFAULT_TIME_ZONE, localDate } from '@/domain/schoolTime';
 import { onStorageChange } from '@/frontend/services/deviceStorage';
-import { serverNow } from '@/frontend/services/serverClock';
+import { CLOCK_OFFSET_KEY, serverNow } from '@/frontend/services/serverClock';
 import { useMe } from './useMe';
 
 const MINUTE_MS = 60_000;
 
-// Every zone's midnight falls on a whole minute. Storage changes when the clock is corrected.
+// Every zone's midnight falls on a whole minute.
 function onClockChange(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {
@@ -17,7 +17,7 @@ function onClockChange(listener: () => void): () => void {
     listener();
   };
   tick();
-  const stopWatchingOffset = onStorageChange(tick);
+  const stopWatchingOffset = onStorageChange(CLOCK_OFFSET_KEY, tick);
   const appState = AppState.addEventListener('change', tick);
   return () => {
     clearTimeout(timer);

@@ -38,8 +38,11 @@ export const readStored = <Value>(key: string): Value | undefined =>
 export const writeStored = (key: string, value: unknown): void =>
   deviceShelf.write(key, JSON.stringify(value));
 
-export function onStorageChange(listener: () => void): () => void {
-  const here = storage.addOnValueChangedListener(listener);
+/** Hears of writes here to keys that start with `prefix`, and of any write in another tab. */
+export function onStorageChange(prefix: string, listener: () => void): () => void {
+  const here = storage.addOnValueChangedListener((key) => {
+    if (key.startsWith(prefix)) listener();
+  });
   const stopElsewhere = onOtherTabWrite(listener);
   return () => {
     here.remove();

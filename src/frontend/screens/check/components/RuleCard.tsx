@@ -36,6 +36,15 @@ const Choice = memo(function Choice({ ruleId, kept, chosen, onAnswer }: ChoicePr
   );
 });
 
+const Wording = memo(function Wording({ value, text }: Omit<AskedRule, 'id'>): ReactElement {
+  return (
+    <>
+      <ValueTag value={value} />
+      <Txt size="lead">{text}</Txt>
+    </>
+  );
+});
+
 interface RuleCardProps {
   rule: AskedRule;
   answer: boolean | undefined;
@@ -56,8 +65,7 @@ export const RuleCard = memo(function RuleCard({
   const ref = useCallback((card: View | null) => register(rule.id, card), [register, rule.id]);
   return (
     <View ref={ref} collapsable={false} style={[cardSurface, styles.card, next && styles.next]}>
-      <ValueTag value={rule.value} />
-      <Txt size="lead">{rule.text}</Txt>
+      <Wording value={rule.value} text={rule.text} />
       <View role="radiogroup" aria-label={rule.text} style={styles.choices}>
         <Choice kept chosen={answer === true} ruleId={rule.id} onAnswer={onAnswer} />
         <Choice kept={false} chosen={answer === false} ruleId={rule.id} onAnswer={onAnswer} />
