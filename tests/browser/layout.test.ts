@@ -9,6 +9,7 @@ import { answerRules } from './support/check';
 import { enlargeText, layoutFaults } from './support/layout';
 import { button, press, screenshot } from './support/page';
 import { tab } from './support/schoolLife';
+import { sheet } from './support/staff';
 import { webApp } from './support/webApp';
 
 const web = webApp();
@@ -16,6 +17,12 @@ const web = webApp();
 const longest = (limit: number) =>
   '복도와 계단에서는 오른쪽으로 천천히 걸어요 '.repeat(9).slice(0, limit).trim();
 const nickname = '무지개빛깔아기호랑이친구';
+
+// Names are at their longest, and so alike.
+const pressFirst = (page: Page, start: string) =>
+  button(page, new RegExp(`^${start}`))
+    .first()
+    .click();
 
 let school: TestSchool;
 let students: Person[];
@@ -53,7 +60,7 @@ beforeAll(async () => {
   const lastYear = await backend.newSchool();
   people = {
     teacher: await school.addTeacher('teacher', { nickname }),
-    pending: await school.addTeacher('pending', { nickname }),
+    pending: await school.addTeacher('pending', { nickname: '아기호랑이친구무지개빛깔' }),
     newStudent: await backend.signUp('student', { nickname }),
     newTeacher: await backend.signUp('teacher', { nickname }),
     classless: await lastYear.addStudent({ nickname }),
@@ -73,7 +80,8 @@ const DEVICES = [
 function tourOn({ name, language, ...viewport }: (typeof DEVICES)[number]) {
   const texts = { ko, en }[language];
   const prepare = name === 'large-text' ? enlargeText : undefined;
-  const open = (person: Person | null) => web.open(person, { language, viewport, prepare });
+  const open = (person: Person | null, path?: string) =>
+    web.open(person, { language, viewport, prepare, path });
 
   async function look(page: Page, screen: string) {
     await page.locator('h1:visible').first().waitFor();
@@ -99,7 +107,15 @@ function tourOn({ name, language, ...viewport }: (typeof DEVICES)[number]) {
     }
   }
 
-  return { texts, open, look, visit };
+  /** Opens a sheet with the button whose name starts so, looks at it and closes it. */
+  async function lookAtSheet(page: Page, opener: string, screen: string) {
+    await pressFirst(page, opener);
+    await button(sheet(page), texts.common.close).hover();
+    await look(page, `sheet-${screen}`);
+    await press(sheet(page), texts.common.close);
+  }
+
+  return { texts, open, look, lookAtSheet, visit };
 }
 
 const onEveryDevice =
@@ -172,15 +188,57 @@ test(
     await visit(page, 'admin', 'store');
     await tab(page, store.view.rewards).click();
     await look(page, 'admin-rewards');
-    await press(page, store.edit.add);
-    await look(page, 'admin-reward-sheet');
-    await press(page, common.close);
     await visit(page, 'admin', 'students');
-    await button(page, new RegExp(`^${nickname}`))
-      .first()
-      .click();
+    await pressFirst(page, nickname);
     await look(page, 'admin-student');
-    await press(page, texts.students.seat.title);
-    await look(page, 'admin-seat-sheet');
+  }),
+);
+
+test(
+  'nothing is cut off in the sheets of Settings and the store',
+  onEveryDevice(async ({ texts: { common, settings, store }, open, lookAtSheet, visit }) => {
+    const page = await open(students[5]!, 'store');
+    await lookAtSheet(page, store.request.action, 'request');
+    await web.signIn(page, school.admin, 'store');
+    await lookAtSheet(page, store.decide.approved.action, 'approve');
+    await lookAtSheet(page, store.decide.rejected.action, 'reject');
+    await tab(page, store.view.rewards).click();
+    await lookAtSheet(page, store.edit.add, 'reward');
+    await lookAtSheet(page, common.delete, 'reward-delete');
+    await visit(page, 'admin', 'settings');
+    await lookAtSheet(page, settings.editNickname, 'nickname');
+    for (const row of ['homeroom', 'password', 'language', 'signOut', 'leave', 'remove'] as const)
+      await lookAtSheet(page, settings[row].title, row);
+  }),
+);
+
+test(
+  'nothing is cut off in the sheets for running a school',
+  onEveryDevice(async ({ texts, open, lookAtSheet, visit }) => {
+    const { calendar, rules, schoolCode, schoolYear, staff, students } = texts;
+    const named = (label: string) => label.replace('{{text}}', longest(LIMITS.ruleText));
+    const page = await open(school.admin, 'rules');
+    await lookAtSheet(page, named(rules.rule.editNamed), 'rule');
+    await lookAtSheet(page, named(rules.rule.deleteNamed), 'rule-delete');
+    await lookAtSheet(page, rules.place.add, 'place');
+    await visit(page, 'admin', 'school-code');
+    await lookAtSheet(page, schoolCode.replace, 'school-code');
+    await visit(page, 'admin', 'school-year');
+    await lookAtSheet(page, schoolYear.start, 'school-year');
+    await visit(page, 'admin', 'staff');
+    await lookAtSheet(page, nickname, 'staff');
+    await pressFirst(page, nickname);
+    await lookAtSheet(page, staff.remove.title, 'staff-remove');
+    await visit(page, 'admin', 'calendar');
+    await page.getByRole('checkbox').nth(16).click();
+    await lookAtSheet(page, calendar.close, 'close-days');
+    await press(page, calendar.clear);
+    await pressFirst(page, longest(LIMITS.closureLabel));
+    await lookAtSheet(page, calendar.reopen, 'reopen-days');
+    await visit(page, 'admin', 'students');
+    await lookAtSheet(page, students.filter.title, 'filter');
+    await pressFirst(page, nickname);
+    for (const action of ['seat', 'left', 'reset'] as const)
+      await lookAtSheet(page, students[action].title, action);
   }),
 );
