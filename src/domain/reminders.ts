@@ -11,14 +11,14 @@ export interface Reminder {
   at: Date;
 }
 
-/** One reminder for each coming school day that has no check. */
-export function planReminders(standing: Standing, now: Date, timeZone: string): Reminder[] {
+/** One reminder for each school day from today on that has no check. Today's time may have passed. */
+export function planReminders(standing: Standing, timeZone: string): Reminder[] {
   const { calendar, attendance, today } = standing;
   const reminders: Reminder[] = [];
   let date = isSchoolDay(calendar, today) ? today : nextSchoolDay(calendar, today);
   while (reminders.length < MOST_PLANNED) {
-    const at = instantAt(date, REMINDER_HOUR, timeZone);
-    if (at > now && !hasChecked(attendance, date)) reminders.push({ date, at });
+    if (!hasChecked(attendance, date))
+      reminders.push({ date, at: instantAt(date, REMINDER_HOUR, timeZone) });
     date = nextSchoolDay(calendar, date);
   }
   return reminders;

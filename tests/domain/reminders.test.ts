@@ -2,41 +2,28 @@ import { expect, test } from 'vitest';
 import { planReminders } from '@/domain/reminders';
 import { march, standingOn, type Situation } from './standing';
 
-const plannedAt = (time: string, situation?: Situation) =>
-  planReminders(
-    standingOn('2027-03-11', situation),
-    new Date(`2027-03-11T${time}+09:00`),
-    'Asia/Seoul',
-  );
+const planned = (situation: Situation) =>
+  planReminders(standingOn('2027-03-11', situation), 'Asia/Seoul');
 
 test('plans 30 reminders, at 16:00 on school days only', () => {
-  const reminders = plannedAt('15:59:59', { closed: march(15) });
+  const reminders = planned({ closed: march(15) });
   expect(reminders).toHaveLength(30);
   expect(reminders.slice(0, 4).map(({ date }) => date)).toEqual(march(11, 12, 16, 17));
   for (const { date, at } of reminders) expect(at).toEqual(new Date(`${date}T16:00:00+09:00`));
 });
 
-test('today’s is dropped by a check, a closure, or its time having come', () => {
-  expect(plannedAt('09:00:00', { checked: march(11) })[0]?.date).toBe('2027-03-12');
-  expect(plannedAt('09:00:00', { closed: march(11) })[0]?.date).toBe('2027-03-12');
-  expect(plannedAt('16:00:00')[0]?.date).toBe('2027-03-12');
+test('today’s is dropped by a check or a closure', () => {
+  expect(planned({ checked: march(11) })[0]?.date).toBe('2027-03-12');
+  expect(planned({ closed: march(11) })[0]?.date).toBe('2027-03-12');
 });
 
 test('skips public holidays', () => {
-  const [first] = planReminders(
-    standingOn('2027-05-05'),
-    new Date('2027-05-05T00:00:00Z'),
-    'Asia/Seoul',
-  );
+  const [first] = planReminders(standingOn('2027-05-05'), 'Asia/Seoul');
   expect(first?.date).toBe('2027-05-06');
 });
 
 test('stays at 16:00 when the clocks change', () => {
-  const [friday, monday] = planReminders(
-    standingOn('2027-03-12'),
-    new Date('2027-03-12T18:00:00Z'),
-    'America/Los_Angeles',
-  );
+  const [friday, monday] = planReminders(standingOn('2027-03-12'), 'America/Los_Angeles');
   expect([friday?.at, monday?.at]).toEqual([
     new Date('2027-03-12T16:00:00-08:00'),
     new Date('2027-03-15T16:00:00-07:00'),

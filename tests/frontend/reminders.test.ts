@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expect, test } from 'vitest';
 import { signOut } from '@/frontend/application/signOut';
 import { clockOffset } from '@/frontend/services/serverClock';
+import { doCheck } from '../support/backend';
 import { checkFromHome, openApp, press, resumeApp } from './support/app';
 import { device } from './support/device';
 import { phoneWithBackend } from './support/phone';
@@ -41,8 +42,30 @@ test('30 school days get a reminder at 16:00 school time, by the device’s own 
 
 test('after 16:00 the first reminder is the next school day’s', async () => {
   phone.backend.setTime('2027-03-12', '16:01:00');
-  await openWithReminders();
+  await phone.signInNewStudent();
+  await device.runBackgroundTask();
   expect(plannedDates()[0]).toBe('2027-03-15');
+});
+
+test('a reminder that the phone rings late is kept until it has rung, and never set again', async () => {
+  await phone.signInNewStudent();
+  await device.runBackgroundTask();
+  phone.backend.setTime('2027-03-08', '16:05:00');
+  await device.runBackgroundTask();
+  expect(plannedDates()[0]).toBe('2027-03-08');
+
+  device.scheduled.delete('reminder.2027-03-08');
+  await device.runBackgroundTask();
+  expect(plannedDates()[0]).toBe('2027-03-09');
+});
+
+test('a check cancels a reminder that is overdue', async () => {
+  const { student } = await phone.signInNewStudent();
+  await device.runBackgroundTask();
+  phone.backend.setTime('2027-03-08', '16:05:00');
+  await doCheck(student);
+  await device.runBackgroundTask();
+  expect(plannedDates()[0]).toBe('2027-03-09');
 });
 
 test('a queued check cancels that day’s reminder', async () => {

@@ -72,17 +72,20 @@ export const devicePush: PushService = {
   },
 };
 
-/** Leaves exactly these reminders scheduled. One for the same date replaces the earlier one. */
+/** Leaves no reminders scheduled but these. One for the same date replaces the earlier one. */
 export async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   const wanted = new Map(reminders.map((reminder) => [`reminder.${reminder.date}`, reminder]));
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync())
     if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
-  for (const [identifier, { date, at }] of wanted)
+  for (const [identifier, { date, at }] of wanted) {
+    // Left as it is: either it has rung, or Android is holding it back and will ring it late.
+    if (at.getTime() <= Date.now()) continue;
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: contentOf({ kind: 'reminder', date }),
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId },
     });
+  }
 }
 
 export const dismissNotifications = (): Promise<void> =>

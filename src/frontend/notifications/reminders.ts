@@ -13,12 +13,11 @@ function wantedReminders(): Reminder[] {
   // With no rules the check is closed, and nobody knows for how long.
   if (!today?.places.length) return [];
 
-  const now = serverNow();
   const { timeZone } = me.school;
   const queued = checkQueue.list(me.id).map(({ date }) => date);
-  const standing = standingFromTerm(today.term, localDate(now, timeZone), queued);
+  const standing = standingFromTerm(today.term, localDate(serverNow(), timeZone), queued);
   // The device rings by its own clock, however wrong that is.
-  return planReminders(standing, now, timeZone).map(({ date, at }) => ({
+  return planReminders(standing, timeZone).map(({ date, at }) => ({
     date,
     at: new Date(at.getTime() - clockOffset()),
   }));
