@@ -35,9 +35,12 @@ export function replaceAdapter(adapter: AxiosAdapter): void {
   client.defaults.adapter = adapter;
 }
 
-function outcomeOf<Answer>({ status, data, headers }: AxiosResponse): Outcome<Answer> {
+function outcomeOf<Answer>(
+  { status, data, headers }: AxiosResponse,
+  sentAtMs: number,
+): Outcome<Answer> {
   const serverTime = Number(headers[SERVER_TIME_HEADER]);
-  if (serverTime) noteServerTime(serverTime);
+  if (serverTime) noteServerTime(serverTime, sentAtMs);
   if (serverTime && status < 300) return { ok: true, answer: data };
   const refusal = failureSchema.safeParse(data);
   if (refusal.success) {
@@ -60,6 +63,7 @@ export async function request<Name extends CallName>(
   token: string | undefined = credentials?.token(),
 ): Promise<Outcome<CallAnswer<Name>>> {
   const parts = input as CallParts;
+  const sentAtMs = Date.now();
   const outcome = await client
     .request({
       method: calls[name].method,
@@ -71,7 +75,7 @@ export async function request<Name extends CallName>(
         'Content-Type': parts.body !== undefined && 'application/json',
       },
     })
-    .then(outcomeOf<CallAnswer<Name>>, noAnswer);
+    .then((response) => outcomeOf<CallAnswer<Name>>(response, sentAtMs), noAnswer);
 
   onlineManager.setOnline(outcome.ok || outcome.failure.code !== 'unreachable');
   if (!outcome.ok) credentials?.onRefusal(outcome.failure, token);
