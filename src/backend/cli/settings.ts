@@ -1,6 +1,7 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import { parseEnv } from 'node:util';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { OperatorError } from '../operatorError';
@@ -79,10 +80,12 @@ function parse<Values>(schema: z.ZodType<Values>, environment: Environment): Val
   );
 }
 
-/** The process's variables, and those of `.env` in the current folder that it does not set. */
-export function loadEnvironment(): Environment {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-  return process.env;
+/** The process's variables, and those of the file that it does not set. */
+export function loadEnvironment(file = '.env'): Environment {
+  // Not process.loadEnvFile, which takes a byte-order mark for part of the first name.
+  const text = existsSync(file) ? new TextDecoder().decode(readFileSync(file)) : '';
+  const saved = Object.entries(parseEnv(text)).map(([name, value]) => [name.toUpperCase(), value]);
+  return { ...Object.fromEntries(saved), ...process.env };
 }
 
 export function readAddress(environment: Environment): Address {

@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { parseEnv } from 'node:util';
-import { expect, test } from 'vitest';
-import { readAddress, readSettings } from '@/backend/cli/settings';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { loadEnvironment, readAddress, readSettings } from '@/backend/cli/settings';
 import { startBackend } from '../../support/backend';
+import { scratchFolder } from '../../support/scratchFolder';
 
 const DEFAULTS = {
   port: 8080,
@@ -54,4 +55,17 @@ test('the demo reads only the address', () => {
     port: 9,
     host: '::',
   });
+});
+
+test.each([
+  ['a byte-order mark', '\ufeffDATA_DIR=학교 자료\n'],
+  ['Windows line ends', '# Ours\r\nDATA_DIR=학교 자료\r\n'],
+  ['lower-case names', 'data_dir=학교 자료'],
+  ['spaces and quotes', '\n  DATA_DIR = "학교 자료" \n'],
+])('a .env with %s names the same database', (_, text) => {
+  vi.stubEnv('DATA_DIR', undefined);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const file = join(scratchFolder(), '.env');
+  writeFileSync(file, text);
+  expect(readSettings(loadEnvironment(file)).dataDir).toBe(resolve('학교 자료'));
 });
