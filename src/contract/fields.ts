@@ -77,7 +77,7 @@ export const password = limited(z.string().normalize('NFC'), 1, LIMITS.password)
 export const nickname = line(LIMITS.nickname, LIMITS.nicknameLeast);
 
 /** Drops spaces and dashes, and turns full-width digits into plain ones. */
-export const plainDigits = (typed: string): string =>
+const plainDigits = (typed: string): string =>
   typed.normalize('NFKC').replace(/[\s\-\u2010-\u2015\u2212]/g, '');
 
 const digits = (count: number, problem: Problem): z.ZodString =>

@@ -10,7 +10,7 @@ import { postgresEngine } from '@/backend/db/postgres';
 import { dependencies } from '../../package.json';
 
 /** Set to run the tests on a PostgreSQL server, in which each file makes a database of its own. */
-export const postgresUrl = process.env.TEST_DATABASE_URL;
+const postgresUrl = process.env.TEST_DATABASE_URL;
 
 async function onServer(serverUrl: string, statement: string) {
   const client = new pg.Client(serverUrl);

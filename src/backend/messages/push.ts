@@ -58,7 +58,6 @@ async function attemptPush(services: Services, { schoolId, ordinal }: MessageKey
       message: (await orm.select().from(messages).where(thisMessage))[0],
       recipients: await orm
         .select({ accountId: members.accountId })
-
         .from(members)
         .where(
           and(

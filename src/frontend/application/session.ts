@@ -29,7 +29,7 @@ function dispatch(event: SessionEvent): void {
 
 export const currentSession = (): Session | null => state.session;
 
-export function onSessionChange(listener: () => void): () => void {
+function onSessionChange(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }

@@ -16,7 +16,7 @@ export function isTemporary({ code }: CallFailure): boolean {
 }
 
 /** Carries a failure through TanStack Query, which expects a rejection. */
-export class FailedCall extends Error {
+class FailedCall extends Error {
   constructor(readonly failure: CallFailure) {
     super(failure.code);
   }

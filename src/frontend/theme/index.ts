@@ -1,6 +1,5 @@
 export { corner, frame, gap, motion } from './metrics';
 export { brandGradient, depth, palette, valuePalette } from './palette';
-export { typeface } from './typeface';
 export { typeScale } from './typeScale';
 export { nativeDriver, useCalmMotion } from './useCalmMotion';
 export { useLargeText } from './useLargeText';

@@ -37,7 +37,7 @@ export async function cutOffApi(page: Page) {
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-export async function expectAccessible(page: Page) {
+async function expectAccessible(page: Page) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     (runOnly) => (window as unknown as { axe: typeof axe }).axe.run({ runOnly }),
