@@ -45,6 +45,8 @@ test('after 16:00 the first reminder is the next school day’s', async () => {
   await phone.signInNewStudent();
   await device.runBackgroundTask();
   expect(plannedDates()[0]).toBe('2027-03-15');
+  // Today's holds one of the 30 places, since it may still be waiting to ring.
+  expect(plannedDates()).toHaveLength(29);
 });
 
 test('a reminder that the phone rings late is kept until it has rung, and never set again', async () => {
